@@ -6,21 +6,21 @@ const TEST_FILES = '**/*.test.{js,jsx}';
 
 // Each library, and the files that may import it.
 const LIBRARY_IMPORTERS = {
-  '@bugsnag/react-native': 'src/services/*',
-  '@dr.pogodin/react-native-fs': 'src/services/*',
-  '@notifee/react-native': 'src/services/*',
-  '@react-native-community/netinfo': 'src/services/*',
-  'react-native-bootsplash': 'src/services/*',
-  'react-native-get-random-values': 'src/services/*',
-  'react-native-haptic-feedback': 'src/services/*',
-  'react-native-keychain': 'src/services/*',
-  'react-native-localize': 'src/services/*',
-  'react-native-mmkv': 'src/services/*',
-  'react-native-share': 'src/services/*',
+  '@bugsnag/react-native': 'src/services/createBugsnagCrashReporter.js',
+  '@dr.pogodin/react-native-fs': 'src/services/createDeviceFileService.js',
+  '@notifee/react-native': 'src/services/createNotifeeReminders.js',
+  '@react-native-community/netinfo': 'src/services/createNetInfoMonitor.js',
+  'react-native-bootsplash': 'src/services/createBootSplashScreen.js',
+  'react-native-get-random-values': 'src/services/createId.js',
+  'react-native-haptic-feedback': 'src/services/createDeviceHaptics.js',
+  'react-native-keychain': 'src/services/createKeychainTokenStore.js',
+  'react-native-localize': 'src/services/createDeviceClock.js',
+  'react-native-mmkv': 'src/services/createMmkvKeyValueStore.js',
+  'react-native-share': 'src/services/createDeviceFileService.js',
   axios: 'src/api/*',
 };
 
-const CLOCK_ADAPTER = 'src/services/*Clock.js';
+const CLOCK_ADAPTER = 'src/services/createDeviceClock.js';
 
 const UI_DIRECTORIES = [
   'src/components',
