@@ -1,3 +1,52 @@
-export function createReminderSlice() {
-  return {};
+import { shallow } from 'zustand/vanilla/shallow';
+
+/** @param {import('./createAppStore').SliceContext} context */
+export function createReminderSlice({ set, get, services }) {
+  const { reminders } = services;
+  let lastTask = Promise.resolve();
+
+  /** Starts `task` after every earlier one has settled, and returns its result. */
+  function runReminderTask(task) {
+    lastTask = lastTask.then(task, task);
+    return lastTask;
+  }
+
+  async function refreshReminderPermission() {
+    const reminderPermission = await reminders.getPermissionStatus();
+    if (!shallow(reminderPermission, get().reminderPermission)) {
+      set({ reminderPermission });
+    }
+  }
+
+  return {
+    /** @type {import('../reminders/interfaces').ReminderPermission | null} */
+    reminderPermission: null,
+    // Changes when a notification's body is pressed, so that Today is shown.
+    reminderPressCount: 0,
+    hasSchedulingFailed: false,
+
+    runReminderTask,
+    refreshReminderPermission,
+
+    async requestReminderPermission() {
+      await reminders.requestPermission();
+      await refreshReminderPermission();
+    },
+
+    openNotificationSettings: () => reminders.openNotificationSettings(),
+    openExactAlarmSettings: () => reminders.openExactAlarmSettings(),
+
+    /** Delete the labels first, or the next reschedule restores their triggers. */
+    cancelAllReminders: () => runReminderTask(() => reminders.cancelAll()),
+
+    recordReminderPress() {
+      set({ reminderPressCount: get().reminderPressCount + 1 });
+    },
+
+    setSchedulingFailed(hasSchedulingFailed) {
+      if (hasSchedulingFailed !== get().hasSchedulingFailed) {
+        set({ hasSchedulingFailed });
+      }
+    },
+  };
 }
