@@ -1,0 +1,8 @@
+export function Section({ title, children }) {
+  return (
+    <section className="panel-section">
+      <h2>{title}</h2>
+      {children}
+    </section>
+  );
+}
