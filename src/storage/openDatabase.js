@@ -9,6 +9,7 @@ import { UnreadableValueError, createJournaledStore } from './journaledStore';
 import { createLabelIndex } from './labelIndex';
 import { createPendingQueue } from './pendingQueue';
 import { createRecordStore } from './recordStore';
+import { createRejectedCounter } from './rejectedCounter';
 
 /**
  * @typedef {import('./recordStore').StoredRecord} StoredRecord
@@ -42,11 +43,13 @@ export function openDatabase({ keyValueStore, clock, crashReporter }) {
   const dayIndex = createDayIndex(store, records, dayTotals);
   const labelIndex = createLabelIndex(store, records);
   const pendingQueue = createPendingQueue(store, records);
+  const rejectedCounter = createRejectedCounter(store);
 
   function updateIndexes(changes) {
     dayIndex.applyChanges(changes);
     labelIndex.applyChanges(changes);
     pendingQueue.applyChanges(changes);
+    rejectedCounter.applyChanges(changes);
   }
 
   function removeIndexes() {
@@ -153,6 +156,7 @@ export function openDatabase({ keyValueStore, clock, crashReporter }) {
     listRecordKeys: records.listRecordKeys,
     readPendingRows: addRepair(pendingQueue.readRows),
     getPendingCount: addRepair(pendingQueue.getCount),
+    getRejectedCount: addRepair(rejectedCounter.getCount),
     readSyncState: () => documents.readDocument('syncState'),
     readPreferences: () => documents.readDocument('preferences'),
 
