@@ -5,11 +5,26 @@ import { UnreadableValueError } from './journaledStore';
  * @typedef {object} SyncState
  * @property {string} purgedUpdatedAt The highest `updatedAt` among the purged
  *   tombstones. A row that is created again must be newer than that.
+ * @property {string | null} accountEmail Set exactly while signed in. Tokens in
+ *   the keychain count for nothing without it.
+ * @property {string | null} ownerUserId The account that the records belong
+ *   to. It outlasts a sign-out.
+ * @property {string | null} lastPulledAt The server's cursor.
+ * @property {number | null} lastSyncedAt By the device clock, for display only.
+ * @property {boolean} hasSessionEnded The server ended the session, and the
+ *   user has not dismissed the notice.
  */
 
 const defaultsByName = {
   preferences: DEFAULT_PREFERENCES,
-  syncState: { purgedUpdatedAt: '1970-01-01T00:00:00.000Z' },
+  syncState: {
+    purgedUpdatedAt: '1970-01-01T00:00:00.000Z',
+    accountEmail: null,
+    ownerUserId: null,
+    lastPulledAt: null,
+    lastSyncedAt: null,
+    hasSessionEnded: false,
+  },
 };
 
 const isObject = value => value?.constructor === Object;

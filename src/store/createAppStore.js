@@ -2,10 +2,12 @@ import { createStore } from 'zustand/vanilla';
 import { createAccountSlice } from './accountSlice';
 import { createClockSlice } from './clockSlice';
 import { createDrinkSlice } from './drinkSlice';
+import { createEraseSlice } from './eraseSlice';
 import { createHistorySlice } from './historySlice';
 import { createPlanSlice } from './planSlice';
 import { createReminderSlice } from './reminderSlice';
 import { readDrinkState, readPlanState } from './storedState';
+import { createSyncSlice } from './syncSlice';
 import { createTransferSlice } from './transferSlice';
 
 /**
@@ -32,6 +34,8 @@ export function createAppStore(services, database) {
       ...createReminderSlice(context),
       ...createTransferSlice(context),
       ...createAccountSlice(context),
+      ...createSyncSlice(context),
+      ...createEraseSlice(context),
 
       /** Reads the state again after a bulk change: an import, pull or erase. */
       reloadFromDatabase() {
