@@ -1,0 +1,87 @@
+import { MIN_ENTRY_ML, parseAmount } from '../../domain/volumes';
+import { memoize } from './memoize';
+
+const AMOUNT_PATTERN = /^([+-]?[\d.,]*\d\.?(?:e[+-]?\d+)?)([a-z.]*)$/;
+// One separator before three digits: "1,000" is one thousand or one.
+const THREE_DIGIT_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+// Both separators, of which the first groups thousands: "1.000,00".
+const GROUP_SEPARATOR_PATTERN = /\.(?=\d{3},)|,(?=\d{3}\.)/;
+
+// Below this, a fraction without a unit is more likely litres than millilitres.
+const MIN_FRACTIONAL_ML = 10;
+
+const UNIT_PATTERNS = [
+  { pattern: /^(ml|millilit(re|er)s?)?$/, unit: 'ml', factor: 1 },
+  { pattern: /^cl$/, unit: 'ml', factor: 10 },
+  { pattern: /^(l|lit(re|er)s?)$/, unit: 'ml', factor: 1000 },
+  { pattern: /^(fl)?oz$/, unit: 'oz', factor: 1 },
+];
+
+function splitAmount(cell) {
+  const text = cell.toLowerCase().replace(/[\s'\u2019]/g, '');
+  const match = AMOUNT_PATTERN.exec(text.replace('\u2212', '-'));
+  const unitText = match?.[2].replace(/\./g, '');
+  const unit =
+    match && UNIT_PATTERNS.find(({ pattern }) => pattern.test(unitText));
+  return unit && { ...unit, digits: match[1], hasUnit: unitText !== '' };
+}
+
+const isPlainMl = ({ unit, factor }) => unit === 'ml' && factor === 1;
+
+/**
+ * Decides what "1,000" means from a file's other amounts. A column that shows
+ * three decimals shows them in every cell, so "250" proves that the separator
+ * groups thousands, and "250,000", which exceeds any drink, that it does not.
+ *
+ * @returns {'thousands' | 'decimals' | null}
+ */
+function findProvenSeparatorRole(amount) {
+  if (!amount || !isPlainMl(amount)) {
+    return null;
+  }
+  if (!THREE_DIGIT_PATTERN.test(amount.digits)) {
+    return 'thousands';
+  }
+  return /^[12][.,]/.test(amount.digits) ? null : 'decimals';
+}
+
+function readAmount(amount, provenRoles) {
+  if (!amount) {
+    return { code: 'unreadableAmount' };
+  }
+  let digits = amount.digits.replace(GROUP_SEPARATOR_PATTERN, '');
+  if (isPlainMl(amount) && THREE_DIGIT_PATTERN.test(digits)) {
+    if (provenRoles.size !== 1) {
+      return { code: 'ambiguousAmount' };
+    }
+    digits = provenRoles.has('thousands') ? digits.replace(/[.,]/, '') : digits;
+  }
+
+  const value = Number(digits.replace(',', '.')) * amount.factor;
+  if (Number.isNaN(value)) {
+    return { code: 'unreadableAmount' };
+  }
+  const isSmallFraction =
+    value > 0 && value < MIN_FRACTIONAL_ML && !Number.isInteger(value);
+  if (isSmallFraction && !amount.hasUnit) {
+    return { code: 'ambiguousAmount' };
+  }
+  const amountMl = parseAmount(value.toFixed(2), amount.unit, MIN_ENTRY_ML);
+  return amountMl === null ? { code: 'amountOutOfRange' } : { amountMl };
+}
+
+/** Reads the amounts of one file. Observe every cell before reading any. */
+export function createAmountReader() {
+  const provenRoles = new Set();
+  return {
+    observeCell: memoize(cell => {
+      const role = findProvenSeparatorRole(splitAmount(cell));
+      if (role) {
+        provenRoles.add(role);
+      }
+    }),
+
+    /** @type {(cell: string) => {amountMl: number} | {code: string}} */
+    readCell: memoize(cell => readAmount(splitAmount(cell), provenRoles)),
+  };
+}

@@ -1,0 +1,116 @@
+import Papa from 'papaparse';
+import { findHeader, isColumnName } from './findHeader';
+import { ImportRefusal } from './ImportRefusal';
+
+export const MAX_ROW_COUNT = 250_000;
+
+// In characters. It is also the length that a single row can always have.
+const CHUNK_LENGTH = 32_768;
+const MAX_CELL_LENGTH = 80;
+
+// Quotes after a space, ="text" and 'text, which the CSV parser leaves in place.
+const TEXT_MARKER_PATTERN = /^(=?"|')|["']$/g;
+
+/**
+ * The trimmed cells of the known columns. An absent cell is empty.
+ *
+ * @typedef {object} CsvRow
+ * @property {number} line The line of the file on which the row starts.
+ * @property {string} id
+ * @property {string} takenAt
+ * @property {string} dayKey
+ * @property {string} amountMl
+ * @property {string} source
+ * @property {boolean} hasExtraCells
+ */
+
+function cleanCell(cell = '') {
+  return cell
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
+    .replace(TEXT_MARKER_PATTERN, '')
+    .trim();
+}
+
+function createRow(cells, line, { columnIndexes, columnCount }) {
+  return {
+    line,
+    id: cleanCell(cells[columnIndexes.id]),
+    takenAt: cleanCell(cells[columnIndexes.takenAt]),
+    dayKey: cleanCell(cells[columnIndexes.dayKey]),
+    amountMl: cleanCell(cells[columnIndexes.amountMl]),
+    source: cleanCell(cells[columnIndexes.source]),
+    hasExtraCells: cells.slice(columnCount).join('').trim() !== '',
+  };
+}
+
+/** Files that were joined end to end repeat their header. */
+function isHeaderRow({ takenAt, amountMl }) {
+  return isColumnName(amountMl, 'amountMl') && isColumnName(takenAt, 'takenAt');
+}
+
+/** Calls `processChunk` with each result of Papa, and yields in between. */
+function parseInChunks(text, { delimiter, newline }, processChunk) {
+  return new Promise((resolve, reject) => {
+    Papa.parse(text, {
+      delimiter,
+      newline,
+      chunkSize: CHUNK_LENGTH,
+      chunk(results, parser) {
+        try {
+          processChunk(results);
+          parser.pause();
+          setTimeout(parser.resume, 0);
+        } catch (error) {
+          reject(error);
+          parser.abort();
+        }
+      },
+      complete: resolve,
+    });
+  });
+}
+
+/**
+ * Calls `processRow` for each row below the header that is not empty.
+ *
+ * @param {(row: CsvRow) => void} processRow
+ * @throws {ImportRefusal}
+ */
+export async function readCsvRows(text, processRow, onProgress) {
+  const header = findHeader(text);
+  const body = text.slice(header.startIndex);
+  let line = header.line;
+  let rowCount = 0;
+
+  function acceptRow(row) {
+    rowCount += 1;
+    if (rowCount > MAX_ROW_COUNT) {
+      throw new ImportRefusal('tooManyRows', { maxRowCount: MAX_ROW_COUNT });
+    }
+    processRow(row);
+  }
+
+  await parseInChunks(body, header, ({ data, errors, meta }) => {
+    // An unbalanced quote takes the following rows into one cell.
+    if (data.length === 0) {
+      throw new ImportRefusal('unbalancedQuote', { line });
+    }
+    data.forEach((cells, rowIndex) => {
+      if (errors[0]?.row === rowIndex) {
+        throw new ImportRefusal('unbalancedQuote', { line });
+      }
+      const content = cells.join('');
+      const row = content.trim() && createRow(cells, line, header);
+      if (row && !isHeaderRow(row)) {
+        acceptRow(row);
+      }
+      line += content.split(header.newline).length;
+    });
+    onProgress?.(meta.cursor / body.length);
+  });
+
+  if (rowCount === 0) {
+    throw new ImportRefusal('noRows');
+  }
+}

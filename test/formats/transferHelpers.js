@@ -1,0 +1,37 @@
+import { createSettableClock } from '../../dev/standIns/createSettableClock';
+import { TEST_NOW, createTestRuntime } from '../createTestServices';
+
+/** Returns a PickedFile that decodes its bytes as the phone's does. */
+export function createPickedFile(content) {
+  const bytes = Buffer.from(content);
+  return { byteCount: bytes.length, readText: async () => bytes.toString() };
+}
+
+/** Starts a runtime in Berlin, with shortcuts for the transfer actions. */
+export function createTransferRuntime(overrides) {
+  const clock = createSettableClock({
+    now: TEST_NOW,
+    timeZone: 'Europe/Berlin',
+  });
+  const runtime = createTestRuntime({ clock, ...overrides });
+  const { services, database, getState } = runtime;
+
+  function planImport(content, onProgress) {
+    services.fileService.pickedFile = createPickedFile(content);
+    return getState().prepareImport(onProgress);
+  }
+
+  return {
+    ...runtime,
+    planImport,
+    async importText(content) {
+      return getState().applyImport(await planImport(content));
+    },
+    async exportText() {
+      await getState().exportCsv();
+      return services.fileService.sharedFiles.at(-1).content;
+    },
+    readAllEntries: () =>
+      database.listDrinkDays().flatMap(key => database.readDayEntries(key)),
+  };
+}
