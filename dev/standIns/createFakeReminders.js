@@ -1,5 +1,6 @@
 import { addDays } from '../../src/domain/dates';
 import { resolveLocalTime } from '../../src/domain/timestamps';
+import { DUE_MARGIN_MS } from '../../src/reminders/createReminderPlan';
 
 /**
  * @typedef {object} FakeNotification
@@ -12,7 +13,7 @@ import { resolveLocalTime } from '../../src/domain/timestamps';
  */
 
 function createPendingReminder(reminder, { drinkAction, timeZone }) {
-  const [next, following = next] = reminder.occurrences;
+  const [next, following] = reminder.occurrences;
   return {
     id: reminder.labelId,
     title: reminder.title,
@@ -88,16 +89,16 @@ export function createFakeReminders({ clock }) {
     // A phone would already have delivered these. Not awaited, because the event
     // handler waits for this reschedule.
     fireDueReminders();
-    plan.reminders
-      .filter(
-        ({ isImminent, labelId }) => !isImminent || !pendingById.has(labelId),
-      )
-      .forEach(reminder =>
+    for (const reminder of plan.reminders) {
+      const isAboutToFire =
+        pendingById.get(reminder.labelId)?.dueAt <= plan.now + DUE_MARGIN_MS;
+      if (!isAboutToFire) {
         pendingById.set(
           reminder.labelId,
           createPendingReminder(reminder, plan),
-        ),
-      );
+        );
+      }
+    }
   }
 
   function dismissNotification(id) {

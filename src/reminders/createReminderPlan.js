@@ -8,19 +8,22 @@ import {
   formatReminderTitle,
 } from './reminderText';
 
-/** A trigger must still be in the future when its write reaches the platform. */
-export const WRITE_MARGIN_MS = 5000;
+/**
+ * An occurrence this close to the present is due: a write could reach the
+ * platform after its time, or replace a trigger that is about to fire.
+ */
+export const DUE_MARGIN_MS = 5000;
 
 function findNextOccurrence(time, { todayKey, timeZone }, now) {
   let dayKey = todayKey;
   let instant = resolveLocalTime(dayKey, time, timeZone);
-  let isImminent = false;
-  while (instant <= now + WRITE_MARGIN_MS) {
-    isImminent = instant > now;
+  let isDue = false;
+  while (instant <= now + DUE_MARGIN_MS) {
+    isDue = instant >= now - DUE_MARGIN_MS;
     dayKey = addDays(dayKey, 1);
     instant = resolveLocalTime(dayKey, time, timeZone);
   }
-  return { dayKey, isImminent };
+  return { dayKey, isDue };
 }
 
 function planReminder(label, labelIndex, state, now) {
@@ -29,7 +32,7 @@ function planReminder(label, labelIndex, state, now) {
   const isOnTrackToday =
     next.dayKey === todayKey && isOnTrack(label, todayTotalMl);
   const dayKeys = Array.from(
-    { length: isOnTrackToday ? DAYS_PER_WEEK : 1 },
+    { length: isOnTrackToday ? DAYS_PER_WEEK : 2 },
     (_, dayIndex) => addDays(next.dayKey, dayIndex),
   );
 
@@ -42,7 +45,7 @@ function planReminder(label, labelIndex, state, now) {
       body: formatQuoteBody({ label, labelIndex, dayKey, unit: settings.unit }),
     })),
     onTrackBody: isOnTrackToday ? i18n.t('reminders.onTrackBody') : null,
-    isImminent: next.isImminent,
+    isDue: next.isDue,
   };
 }
 

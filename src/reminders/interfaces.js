@@ -43,12 +43,12 @@
  * @property {string} labelId
  * @property {string} time "HH:mm"
  * @property {string} title
- * @property {Occurrence[]} occurrences The next occurrence and, when there is
- *   an `onTrackBody`, those of the six days after it.
+ * @property {Occurrence[]} occurrences The next two or, when there is an
+ *   `onTrackBody`, the next seven. Each body is that day's quote.
  * @property {string | null} onTrackBody Replaces the body of the first
  *   occurrence, which is then today's. It must never repeat.
- * @property {boolean} isImminent True when an occurrence is omitted because it
- *   is too close to be written. An existing trigger must still deliver it.
+ * @property {boolean} isDue True within seconds of the label's time. That
+ *   occurrence is not listed, but an existing trigger must still deliver it.
  *
  * @typedef {{dayKey: string, body: string}} Occurrence
  * @typedef {{title: string, body: string}} NotificationText
