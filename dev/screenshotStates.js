@@ -8,6 +8,7 @@
  * @property {Record<string, string | number>} [query] Further URL options.
  * @property {(page: import('@playwright/test').Page) => Promise<void>} [prepare]
  *   Goes from the scenario's first screen to the state.
+ * @property {boolean} [logsErrors] True if reaching the state reports an error.
  */
 
 /** @type {ScreenshotState[]} */

@@ -10,8 +10,12 @@ for (const colorScheme of ['light', 'dark']) {
     for (const state of screenshotStates) {
       test(`${state.name} has no serious accessibility violation`, async ({
         page,
+        consoleProblems,
       }) => {
         await openState(page, state);
+        if (state.logsErrors) {
+          consoleProblems.splice(0);
+        }
 
         const violations = await findAccessibilityViolations(page);
 

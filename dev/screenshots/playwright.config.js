@@ -7,5 +7,6 @@ module.exports = defineConfig(baseConfig, {
   testDir: __dirname,
   outputDir: '../../test-results/screenshots',
   workers: '75%',
-  use: pageOptions,
+  // A reused page keeps the compiled bundle.
+  use: { ...pageOptions, reuseContext: true },
 });

@@ -25,8 +25,9 @@ for (const state of selectedStates) {
         animations: 'disabled',
       });
       // Printed only: a failed test would restart the browser.
-      for (const problem of consoleProblems.splice(0)) {
-        console.warn(`${fileName}: ${problem}`);
+      const problems = consoleProblems.splice(0);
+      if (!state.logsErrors) {
+        problems.forEach(problem => console.warn(`${fileName}: ${problem}`));
       }
     });
   }

@@ -18,6 +18,12 @@ const ROUTES = {
   },
 };
 
+// Metro sends only Last-Modified, which lets a browser reuse an outdated bundle.
+function requireRevalidation(request, response, next) {
+  response.setHeader('Cache-Control', 'no-cache');
+  next();
+}
+
 function serveRoute(request, response, next) {
   const route = ROUTES[request.url.split('?')[0]];
   if (!route) {
@@ -42,6 +48,7 @@ function createProxy(prefix, target) {
 /** Returns the handlers that run before Metro's own. */
 function createPreviewMiddleware({ apiUrl, inboxUrl }) {
   return [
+    requireRevalidation,
     serveRoute,
     createProxy('/api', apiUrl),
     createProxy('/inbox', inboxUrl),

@@ -47,10 +47,10 @@ export function Frame({ options }) {
               fontScale={options.fontScale}
               onChange={resumeApp}
             />
+            <InboxSection />
             <RemindersSection reminders={services.reminders} />
           </>
         )}
-        <InboxSection />
       </aside>
     </main>
   );

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { usePolledValue } from '../usePolledValue';
 import { Section } from './Section';
 
-const MAX_MESSAGE_COUNT = 3;
+const MAX_MESSAGE_COUNT = 2;
 
 async function fetchInbox() {
   const response = await fetch('/inbox/messages').catch(() => null);
