@@ -113,6 +113,9 @@ export function createAccountSlice({ set, get, services, database }) {
 
   async function callWithSession(callApi) {
     const { account } = get();
+    if (!account) {
+      throw new ApiError('sessionEnded');
+    }
     try {
       await callApi();
     } catch (error) {

@@ -26,6 +26,7 @@ export function createEraseSlice({ get, services, database }) {
     }
   }
 
+  /** If the session ends during the pull, the tombstones await a sign-in. */
   async function deleteOnEveryDevice(onProgress) {
     await pullIfPossible();
     await writeTombstones(database, onProgress);
@@ -45,11 +46,9 @@ export function createEraseSlice({ get, services, database }) {
      * @param {(fraction: number) => void} [onProgress] Receives 0 to 1.
      */
     async deleteAllData(onProgress) {
-      // The scope that the user confirmed, even if the session ends meanwhile.
-      const isSignedIn = get().account !== null;
       await get().runExclusively(async () => {
         try {
-          if (isSignedIn) {
+          if (get().account) {
             await deleteOnEveryDevice(onProgress);
           } else {
             deleteOnThisDevice();

@@ -48,10 +48,10 @@ export function createSyncSlice({ set, get, services, database }) {
       api,
       database,
       signal,
+      onAcknowledged: () => set(readUploadState(database)),
       onProgress: (syncedRowCount, syncProgress) =>
         set({ syncedRowCount, syncProgress }),
     });
-    set(readUploadState(database));
     await pullChanges({
       api,
       database,

@@ -4,6 +4,8 @@ import { commitRows } from './commitRows';
 
 /** @typedef {import('../api/schema').components['schemas']['Account']} Account */
 
+const isTombstone = ({ row }) => row.deleted;
+
 function createSignedInState({ userId, email }) {
   return {
     accountEmail: email,
@@ -14,19 +16,37 @@ function createSignedInState({ userId, email }) {
   };
 }
 
-function markRecordsPending(database, recordKeys, isNewOwner) {
-  const updates = recordKeys.flatMap(({ table, id }) => {
+function readStoredRows(database, recordKeys) {
+  return recordKeys.flatMap(({ table, id }) => {
     const record = database.readRecord(table, id);
-    if (!record) {
-      return [];
-    }
-    // A deletion made outside this account must not delete anything in it.
-    const syncStatus = isNewOwner && record.row.deleted ? 'purged' : 'pending';
-    return syncStatus === record.syncStatus
-      ? []
-      : [{ table, row: record.row, syncStatus }];
+    return record ? [{ table, id, ...record }] : [];
   });
-  commitRows(database, updates);
+}
+
+function setSyncStatus(storedRows, syncStatus) {
+  return storedRows.map(({ table, row }) => ({ table, row, syncStatus }));
+}
+
+/** Marks every record as pending, and resolves to the tombstones' keys. */
+async function markRecordsPending(database) {
+  const tombstoneKeys = [];
+  await runInChunks(database.listRecordKeys(), recordKeys => {
+    const storedRows = readStoredRows(database, recordKeys);
+    const unmarkedRows = storedRows.filter(
+      ({ syncStatus }) => syncStatus !== 'pending',
+    );
+    commitRows(database, setSyncStatus(unmarkedRows, 'pending'));
+    tombstoneKeys.push(...storedRows.filter(isTombstone));
+  });
+  return tombstoneKeys;
+}
+
+/** A deletion made outside an account must not delete anything in it. */
+function createTombstonePurges(database, tombstoneKeys) {
+  const tombstones = readStoredRows(database, tombstoneKeys).filter(
+    isTombstone,
+  );
+  return setSyncStatus(tombstones, 'purged');
 }
 
 /** Backdated Settings lose to the account's, and fill an account without any. */
@@ -42,21 +62,22 @@ function createBackdatedSettings(database) {
 
 /**
  * Signs the database in to `account` with all its records due for upload. The
- * last transaction is the sign-in, so an interruption leaves it signed out.
+ * last transaction is the sign-in and the only one that changes a row, so an
+ * interruption leaves the device signed out with its data intact.
  *
  * @param {import('../storage/openDatabase').Database} database
  * @param {Account} account
  */
 export async function mergeRecordsIntoAccount(database, account) {
   const isNewOwner = database.readSyncState().ownerUserId !== account.userId;
-  await runInChunks(database.listRecordKeys(), recordKeys =>
-    markRecordsPending(database, recordKeys, isNewOwner),
-  );
-  commitRows(
-    database,
-    isNewOwner ? createBackdatedSettings(database) : [],
-    createSignedInState(account),
-  );
+  const tombstoneKeys = await markRecordsPending(database);
+  const updates = isNewOwner
+    ? [
+        ...createTombstonePurges(database, tombstoneKeys),
+        ...createBackdatedSettings(database),
+      ]
+    : [];
+  commitRows(database, updates, createSignedInState(account));
 }
 
 /**

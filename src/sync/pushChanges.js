@@ -32,10 +32,17 @@ function acknowledgeBatch(database, batch, rejectedRows) {
  * @param {import('../api/createApi').Api} options.api
  * @param {import('../storage/openDatabase').Database} options.database
  * @param {AbortSignal} options.signal Discards the response in flight.
+ * @param {() => void} options.onAcknowledged Called after each batch.
  * @param {(rowCount: number, fraction: number) => void} options.onProgress
  *   Called before each batch of an upload that needs several.
  */
-export async function pushChanges({ api, database, signal, onProgress }) {
+export async function pushChanges({
+  api,
+  database,
+  signal,
+  onAcknowledged,
+  onProgress,
+}) {
   let sentCount = 0;
   let batch = database.readPendingRows(BATCH_SIZE);
   while (batch.length > 0) {
@@ -48,6 +55,7 @@ export async function pushChanges({ api, database, signal, onProgress }) {
       return;
     }
     acknowledgeBatch(database, batch, rejectedRows);
+    onAcknowledged();
     sentCount += batch.length;
     batch = database.readPendingRows(BATCH_SIZE);
   }

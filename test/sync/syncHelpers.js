@@ -1,5 +1,7 @@
+import { seedHistory } from '../../dev/scenarios/seedHistory';
 import { createMemoryTokenStore } from '../../dev/standIns/createMemoryTokenStore';
 import { createSettableClock } from '../../dev/standIns/createSettableClock';
+import { getLocalTime } from '../../src/domain/drinks';
 import { createFakeApi } from '../createFakeApi';
 import { TEST_NOW, createTestRuntime } from '../createTestServices';
 
@@ -88,4 +90,51 @@ export function startDelayedSync(device, path) {
   const handledRequest = delayNextResponse(device, path);
   device.getState().syncNow();
   return handledRequest;
+}
+
+/** Returns the account's drinks on the server that are not deleted, sorted. */
+export function listServerDrinkIds({ server }, email = EMAIL) {
+  return server
+    .listRows(email, 'drinkEntries')
+    .filter(entry => !entry.deleted)
+    .map(entry => entry.id)
+    .sort();
+}
+
+/** Stores `count` past drinks, eight a day. */
+export function seedDrinks(device, count) {
+  seedHistory(device, Array(count / 8).fill(Array(8).fill(250)));
+}
+
+export function changeAmount(device, entry, amountMl) {
+  const localTime = getLocalTime(entry.takenAt);
+  return device.getState().editDrink(entry, { amountMl, localTime });
+}
+
+export function addLabel(device, time) {
+  device.getState().saveLabel({ time, reminderOn: true, quoteStyle: 'gentle' });
+}
+
+export function advanceClock({ services: { clock } }, durationMs) {
+  clock.setNow(clock.getNow() + durationMs);
+}
+
+/** Resolves after every promise that does not depend on a timer has settled. */
+export function flushPromises() {
+  return new Promise(resolve => setImmediate(resolve));
+}
+
+/** Returns a token store that rejects every call while `isLocked` is set. */
+export function createLockableTokenStore() {
+  const memoryStore = createMemoryTokenStore();
+  const tokenStore = { isLocked: false };
+  for (const [name, operation] of Object.entries(memoryStore)) {
+    tokenStore[name] = async tokens => {
+      if (tokenStore.isLocked) {
+        throw new Error('The keychain is locked');
+      }
+      return operation(tokens);
+    };
+  }
+  return tokenStore;
 }
