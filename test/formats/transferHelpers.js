@@ -35,3 +35,13 @@ export function createTransferRuntime(overrides) {
       database.listDrinkDays().flatMap(key => database.readDayEntries(key)),
   };
 }
+
+/** Returns a file with the two required columns and the given lines. */
+export function createCsv(...lines) {
+  return ['taken_at,amount_ml', ...lines].join('\n');
+}
+
+/** Returns a distinct UUID for each `number`. */
+export function createUuid(number) {
+  return `abcdef00-0000-4000-8000-${String(number).padStart(12, '0')}`;
+}

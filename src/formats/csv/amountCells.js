@@ -1,9 +1,12 @@
 import { MIN_ENTRY_ML, parseAmount } from '../../domain/volumes';
 import { memoize } from './memoize';
 
-const AMOUNT_PATTERN = /^([+-]?[\d.,]*\d\.?(?:e[+-]?\d+)?)([a-z.]*)$/;
+const AMOUNT_PATTERN = /^([+-]?[\d.,]*\d\.?(?:e[+-]?\d+)?)([a-z. ]*)$/;
+const GROUP_SPACE_PATTERN = /[ '\u2019](?=\d{3}(?!\d))/g;
 // One separator before three digits: "1,000" is one thousand or one.
-const THREE_DIGIT_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const AMBIGUOUS_PATTERN = /^[1-9]\d?[.,]\d{3}$/;
+// Nobody means 250 litres by "250,000".
+const THREE_DECIMALS_PATTERN = /^\d{3}[.,]\d{3}$/;
 // Both separators, of which the first groups thousands: "1.000,00".
 const GROUP_SEPARATOR_PATTERN = /\.(?=\d{3},)|,(?=\d{3}\.)/;
 
@@ -18,9 +21,9 @@ const UNIT_PATTERNS = [
 ];
 
 function splitAmount(cell) {
-  const text = cell.toLowerCase().replace(/[\s'\u2019]/g, '');
-  const match = AMOUNT_PATTERN.exec(text.replace('\u2212', '-'));
-  const unitText = match?.[2].replace(/\./g, '');
+  const text = cell.toLowerCase().replace(GROUP_SPACE_PATTERN, '');
+  const match = AMOUNT_PATTERN.exec(text);
+  const unitText = match?.[2].replace(/[. ]/g, '');
   const unit =
     match && UNIT_PATTERNS.find(({ pattern }) => pattern.test(unitText));
   return unit && { ...unit, digits: match[1], hasUnit: unitText !== '' };
@@ -31,18 +34,15 @@ const isPlainMl = ({ unit, factor }) => unit === 'ml' && factor === 1;
 /**
  * Decides what "1,000" means from a file's other amounts. A column that shows
  * three decimals shows them in every cell, so "250" proves that the separator
- * groups thousands, and "250,000", which exceeds any drink, that it does not.
+ * groups thousands, and "250,000" that it does not.
  *
  * @returns {'thousands' | 'decimals' | null}
  */
 function findProvenSeparatorRole(amount) {
-  if (!amount || !isPlainMl(amount)) {
+  if (!amount || !isPlainMl(amount) || AMBIGUOUS_PATTERN.test(amount.digits)) {
     return null;
   }
-  if (!THREE_DIGIT_PATTERN.test(amount.digits)) {
-    return 'thousands';
-  }
-  return /^[12][.,]/.test(amount.digits) ? null : 'decimals';
+  return THREE_DECIMALS_PATTERN.test(amount.digits) ? 'decimals' : 'thousands';
 }
 
 function readAmount(amount, provenRoles) {
@@ -50,7 +50,7 @@ function readAmount(amount, provenRoles) {
     return { code: 'unreadableAmount' };
   }
   let digits = amount.digits.replace(GROUP_SEPARATOR_PATTERN, '');
-  if (isPlainMl(amount) && THREE_DIGIT_PATTERN.test(digits)) {
+  if (isPlainMl(amount) && AMBIGUOUS_PATTERN.test(digits)) {
     if (provenRoles.size !== 1) {
       return { code: 'ambiguousAmount' };
     }

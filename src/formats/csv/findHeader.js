@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { cleanCell } from './cleanCell';
 import { COLUMN_NAMES, REQUIRED_FIELDS } from './columns';
 import { ImportRefusal } from './ImportRefusal';
 
@@ -56,7 +57,7 @@ function parseFirstRow(text, delimiter, newline) {
     newline,
     preview: 1,
   });
-  return data[0] ?? [];
+  return (data[0] ?? []).map(cleanCell);
 }
 
 /**

@@ -9,6 +9,8 @@ import { readCsvRows } from './readCsvRows';
 import { parseTime } from './timeCells';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+// A spreadsheet's day count. Its origin differs between programs.
+const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
 const SOURCES = ['button', 'custom', 'edit'];
 
 // A spreadsheet gives a time without a date the year 1899 or 1900.
@@ -34,12 +36,15 @@ const createSkippedRow = ({ line }, code, value) => ({
 
 /** An unquoted "1,000" is two cells, and its second one can land in `source`. */
 function hasShiftedCells({ hasExtraCells, source }) {
-  return hasExtraCells || /^\d/.test(source);
+  return hasExtraCells || /^\d+$/.test(source);
 }
 
 function findUnreadableTimeCode(cell) {
   if (cell === '') {
     return 'missingTime';
+  }
+  if (SERIAL_DATE_PATTERN.test(cell)) {
+    return 'serialTime';
   }
   return parseDate(cell) ? 'dateWithoutTime' : 'unreadableTime';
 }

@@ -1,15 +1,12 @@
 import Papa from 'papaparse';
+import { cleanCell } from './cleanCell';
 import { findHeader, isColumnName } from './findHeader';
 import { ImportRefusal } from './ImportRefusal';
 
-export const MAX_ROW_COUNT = 250_000;
+export const MAX_LINE_COUNT = 250_000;
 
-// In characters. It is also the length that a single row can always have.
+// In characters. A row that spans a whole chunk is refused.
 const CHUNK_LENGTH = 32_768;
-const MAX_CELL_LENGTH = 80;
-
-// Quotes after a space, ="text" and 'text, which the CSV parser leaves in place.
-const TEXT_MARKER_PATTERN = /^(=?"|')|["']$/g;
 
 /**
  * The trimmed cells of the known columns. An absent cell is empty.
@@ -23,14 +20,6 @@ const TEXT_MARKER_PATTERN = /^(=?"|')|["']$/g;
  * @property {string} source
  * @property {boolean} hasExtraCells
  */
-
-function cleanCell(cell = '') {
-  return cell
-    .trim()
-    .slice(0, MAX_CELL_LENGTH)
-    .replace(TEXT_MARKER_PATTERN, '')
-    .trim();
-}
 
 function createRow(cells, line, { columnIndexes, columnCount }) {
   return {
@@ -47,6 +36,17 @@ function createRow(cells, line, { columnIndexes, columnCount }) {
 /** Files that were joined end to end repeat their header. */
 function isHeaderRow({ takenAt, amountMl }) {
   return isColumnName(amountMl, 'amountMl') && isColumnName(takenAt, 'takenAt');
+}
+
+function checkLineCount(text, newline) {
+  let lineStart = 0;
+  for (let line = 1; line <= MAX_LINE_COUNT; line += 1) {
+    lineStart = text.indexOf(newline, lineStart) + 1;
+    if (lineStart === 0 || lineStart === text.length) {
+      return;
+    }
+  }
+  throw new ImportRefusal('tooManyLines', { maxLineCount: MAX_LINE_COUNT });
 }
 
 /** Calls `processChunk` with each result of Papa, and yields in between. */
@@ -79,17 +79,10 @@ function parseInChunks(text, { delimiter, newline }, processChunk) {
  */
 export async function readCsvRows(text, processRow, onProgress) {
   const header = findHeader(text);
+  checkLineCount(text, header.newline);
   const body = text.slice(header.startIndex);
   let line = header.line;
   let rowCount = 0;
-
-  function acceptRow(row) {
-    rowCount += 1;
-    if (rowCount > MAX_ROW_COUNT) {
-      throw new ImportRefusal('tooManyRows', { maxRowCount: MAX_ROW_COUNT });
-    }
-    processRow(row);
-  }
 
   await parseInChunks(body, header, ({ data, errors, meta }) => {
     // An unbalanced quote takes the following rows into one cell.
@@ -103,7 +96,8 @@ export async function readCsvRows(text, processRow, onProgress) {
       const content = cells.join('');
       const row = content.trim() && createRow(cells, line, header);
       if (row && !isHeaderRow(row)) {
-        acceptRow(row);
+        rowCount += 1;
+        processRow(row);
       }
       line += content.split(header.newline).length;
     });

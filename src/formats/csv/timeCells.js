@@ -27,8 +27,7 @@ const TIME_FIRST_PATTERN = /^(\d\d?:[\d:]+(?: ?[ap]m)?),? (.+)$/;
 function normalizeCell(cell) {
   return cell
     .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .replace('\u2212', '-')
+    .replace(/ {2,}/g, ' ')
     .replace(COMPACT_PATTERN, '$1:$2:$3')
     .replace(TIME_FIRST_PATTERN, '$2 $1');
 }

@@ -12,7 +12,7 @@ export const CAP_HEIGHT = 9;
 
 const STRIP_GAP = 4;
 const COLUMN_GAP = 9;
-const MAX_STRIP_HEIGHT = PAGE.height - 2 * PAGE.margin - CAP_HEIGHT;
+const MAX_STRIP_HEIGHT = Math.round(PAGE.height - 2 * PAGE.margin - CAP_HEIGHT);
 
 // Targets are multiples of 50 ml, so no mark lies on this seam.
 const SEAM_ML = 1125;
