@@ -51,6 +51,10 @@ export function createFakeServer({ clock, pageSize }) {
     });
   }
 
+  function findSession(accessToken) {
+    return sessions.find(session => session.accessToken === accessToken);
+  }
+
   function removeSessions(isRemoved) {
     sessions = sessions.filter(session => !isRemoved(session));
   }
@@ -163,7 +167,7 @@ export function createFakeServer({ clock, pageSize }) {
         ? signInRoutes[route](normalizeEmail(body.email), body)
         : createFailure(400, 'invalid_email');
     }
-    const session = sessions.find(other => other.accessToken === accessToken);
+    const session = findSession(accessToken);
     return session?.expiresAt > clock.getNow()
       ? authorizedRoutes[route](session, request)
       : createFailure(401, 'invalid_access_token');
@@ -175,6 +179,7 @@ export function createFakeServer({ clock, pageSize }) {
     /** Returns a new code for `email`, without the wait between two codes. */
     issueCode,
     getLastCode: () => lastCode,
+    findSessionEmail: accessToken => findSession(accessToken).account.email,
     getSessionCount: () => sessions.length,
 
     /** Creates the account if necessary. */

@@ -47,11 +47,15 @@ export async function syncDevices(...devices) {
   }
 }
 
-/** Returns the ids of the drinks that the device shows, sorted. */
-export function listDrinkIds({ database }) {
+/** Returns the drinks that the device shows, oldest first. */
+export function listDrinks({ database }) {
   return database
     .listDrinkDays()
-    .flatMap(dayKey => database.readDayEntries(dayKey))
+    .flatMap(dayKey => database.readDayEntries(dayKey));
+}
+
+export function listDrinkIds(device) {
+  return listDrinks(device)
     .map(entry => entry.id)
     .sort();
 }
