@@ -192,14 +192,15 @@ describe('amount_ml', () => {
     });
   });
 
-  test.each(['taken_at,amount_ml', 'taken_at,amount_ml,source'])(
-    'an unquoted 1,000 under "%s" is skipped, not read as 1',
-    async header => {
-      const plan = await runtime.planImport(`${header}\n2027-01-05 8:00,1,000`);
+  test.each([
+    'taken_at,amount_ml',
+    'taken_at,amount_ml,source',
+    'taken_at,amount_ml,note',
+  ])('an unquoted 1,000 under "%s" is skipped, not read as 1', async header => {
+    const plan = await runtime.planImport(`${header}\n2027-01-05 8:00,1,000`);
 
-      expect(plan.skippedRows[0].message).toContain('too many values');
-    },
-  );
+    expect(plan.skippedRows[0].message).toContain('too many values');
+  });
 });
 
 test.each([

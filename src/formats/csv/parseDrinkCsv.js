@@ -34,11 +34,6 @@ const createSkippedRow = ({ line }, code, value) => ({
   values: { value },
 });
 
-/** An unquoted "1,000" is two cells, and its second one can land in `source`. */
-function hasShiftedCells({ hasExtraCells, source }) {
-  return hasExtraCells || /^\d+$/.test(source);
-}
-
 function findUnreadableTimeCode(cell) {
   if (cell === '') {
     return 'missingTime';
@@ -53,7 +48,7 @@ function findUnreadableTimeCode(cell) {
 function readDrink({ row, timeCell, date }, context) {
   const { readDayKey, readAmount, resolveTakenAt, now } = context;
   const skipTime = code => createSkippedRow(row, code, row.takenAt);
-  if (hasShiftedCells(row)) {
+  if (row.hasExtraCells) {
     return createSkippedRow(row, 'extraCells');
   }
   if (!date) {

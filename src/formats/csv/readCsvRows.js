@@ -8,6 +8,8 @@ export const MAX_LINE_COUNT = 250_000;
 // In characters. A row that spans a whole chunk is refused.
 const CHUNK_LENGTH = 32_768;
 
+const SPLIT_AMOUNT_PATTERN = /^ *\d,\d+ ?[a-z]*\r?$/i;
+
 /**
  * The trimmed cells of the known columns. An absent cell is empty.
  *
@@ -21,7 +23,17 @@ const CHUNK_LENGTH = 32_768;
  * @property {boolean} hasExtraCells
  */
 
-function createRow(cells, line, { columnIndexes, columnCount }) {
+/** An unquoted "1,000" is two cells, and the second can fill a blank column. */
+function hasSplitAmount(cells, { columnIndexes, delimiter }) {
+  const index = columnIndexes.amountMl;
+  return (
+    delimiter === ',' &&
+    SPLIT_AMOUNT_PATTERN.test(`${cells[index]},${cells[index + 1]}`)
+  );
+}
+
+function createRow(cells, line, header) {
+  const { columnIndexes, columnCount } = header;
   return {
     line,
     id: cleanCell(cells[columnIndexes.id]),
@@ -29,7 +41,9 @@ function createRow(cells, line, { columnIndexes, columnCount }) {
     dayKey: cleanCell(cells[columnIndexes.dayKey]),
     amountMl: cleanCell(cells[columnIndexes.amountMl]),
     source: cleanCell(cells[columnIndexes.source]),
-    hasExtraCells: cells.slice(columnCount).join('').trim() !== '',
+    hasExtraCells:
+      cells.slice(columnCount).join('').trim() !== '' ||
+      hasSplitAmount(cells, header),
   };
 }
 
