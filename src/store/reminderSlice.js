@@ -31,6 +31,7 @@ export function createReminderSlice({ set, get, services }) {
     async requestReminderPermission() {
       await reminders.requestPermission();
       await refreshReminderPermission();
+      return get().reminderPermission;
     },
 
     openNotificationSettings: () => reminders.openNotificationSettings(),

@@ -7,6 +7,7 @@ import notifee, {
   AuthorizationStatus,
   TriggerType,
 } from '@notifee/react-native';
+import { palettes } from '../../constants/palette';
 import { resolveLocalTime } from '../../domain/timestamps';
 import { i18n } from '../../localization/i18n';
 import { createDeliveryLog } from './createDeliveryLog';
@@ -22,6 +23,7 @@ function createAndroidOptions(body) {
   return {
     channelId: CHANNEL_ID,
     smallIcon: SMALL_ICON_NAME,
+    color: palettes.light.accent,
     category: AndroidCategory.REMINDER,
     // Android 7 has no channels and reads these two from the notification.
     importance: AndroidImportance.HIGH,

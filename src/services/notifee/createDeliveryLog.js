@@ -5,6 +5,7 @@ const DELIVERIES_KEY = 'reminderDeliveries';
 /**
  * Stores when each Android trigger last fired. notifee lists a repeat alike
  * before and after a delivery, and the process can end between two events.
+ * A missing entry only postpones a rewrite, so a storage error is not fatal.
  */
 export function createDeliveryLog({ clock, keyValueStore }) {
   /** @returns {Record<string, number>} Instants by trigger id. */
@@ -12,7 +13,6 @@ export function createDeliveryLog({ clock, keyValueStore }) {
     try {
       return { ...JSON.parse(keyValueStore.getString(DELIVERIES_KEY) ?? '{}') };
     } catch {
-      // Without the log, a delivered trigger is only rewritten later.
       return {};
     }
   }
@@ -26,7 +26,11 @@ export function createDeliveryLog({ clock, keyValueStore }) {
         ([, deliveredAt]) => Math.abs(now - deliveredAt) < DAY_MS,
       );
       const deliveries = { ...Object.fromEntries(recentEntries), [id]: now };
-      keyValueStore.set(DELIVERIES_KEY, JSON.stringify(deliveries));
+      try {
+        keyValueStore.set(DELIVERIES_KEY, JSON.stringify(deliveries));
+      } catch {
+        // The reschedule that follows a delivery must still run.
+      }
     },
 
     clearDeliveries: () => keyValueStore.remove(DELIVERIES_KEY),
