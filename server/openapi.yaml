@@ -286,13 +286,14 @@ components:
       properties:
         status: { type: string, enum: [ok] }
 
-    # The patterns exclude what the `date` and `date-time` formats allow and
-    # PostgreSQL refuses or alters: year 0000, leap seconds, microseconds.
+    # Every `date` and `date-time` needs a pattern that checks all but the length
+    # of the month (see src/openapi.js). The patterns also exclude what
+    # PostgreSQL refuses or alters: year 0000, leap seconds and microseconds.
     Timestamp:
       type: string
       description: A UTC instant as written by `Date.prototype.toISOString`.
       format: date-time
-      pattern: '^(?!0000)\d{4}-\d\d-\d\dT\d\d:\d\d:[0-5]\d\.\d{3}Z$'
+      pattern: '^(?!0000)\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$'
       examples: ['2027-01-21T13:42:07.315Z']
 
     TimeOfDay:
@@ -430,7 +431,7 @@ components:
             Local time to the second, with a numeric UTC offset. It is returned
             exactly as it was sent.
           format: date-time
-          pattern: '^(?!0000)\d{4}-\d\d-\d\dT\d\d:\d\d:[0-5]\d[+-]\d\d:\d\d$'
+          pattern: '^(?!0000)\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d[+-]([01]\d|2[0-3]):[0-5]\d$'
           examples: ['2027-01-21T14:42:07+01:00']
         amountMl: { type: integer, minimum: 1, maximum: 2000 }
         source: { type: string, enum: [button, custom, edit] }
@@ -438,7 +439,7 @@ components:
           type: string
           description: The local date of `takenAt`.
           format: date
-          pattern: '^(?!0000)'
+          pattern: '^(?!0000)\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$'
         createdAt: { $ref: '#/components/schemas/Timestamp' }
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
         deleted: { type: boolean }

@@ -34,9 +34,9 @@ export async function withClient(databaseUrl, callback) {
 }
 
 /** Runs `sql` in the maintenance database of the same cluster. */
-function runOnCluster(databaseUrl, sql) {
+export function queryCluster(databaseUrl, sql, values) {
   const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
-  return withClient(maintenanceUrl, client => client.query(sql));
+  return withClient(maintenanceUrl, client => client.query(sql, values));
 }
 
 export async function createDatabaseIfMissing(databaseUrl) {
@@ -48,7 +48,7 @@ export async function createDatabaseIfMissing(databaseUrl) {
     }
     const { database } = new pg.Client(databaseUrl);
     const name = pg.escapeIdentifier(database);
-    await runOnCluster(databaseUrl, `CREATE DATABASE ${name}`);
+    await queryCluster(databaseUrl, `CREATE DATABASE ${name}`);
   }
 }
 
@@ -73,7 +73,7 @@ export function allocateTemporaryDatabase() {
   return {
     url,
     drop: () =>
-      runOnCluster(url, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+      queryCluster(url, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   };
 }
 

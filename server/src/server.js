@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createAuthService } from './auth/authService.js';
 import { startExpiredRowCleanup } from './auth/expiredRowCleanup.js';
 import { createMailer } from './auth/mailer.js';
 import { createRateLimiters, DEFAULT_RATE_LIMITS } from './auth/rateLimits.js';
 import { createDatabase } from './database.js';
 import { createApp } from './http/app.js';
+import { closeHttpServer, createHttpServer } from './http/httpServer.js';
 
 const DEFAULT_TIMEOUTS = {
   statementMs: 5000,
@@ -13,26 +13,6 @@ const DEFAULT_TIMEOUTS = {
   requestMs: 30_000,
   shutdownMs: 10_000,
 };
-// Longer than a load balancer's usual 60 s, so that the balancer closes first.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-const TIMEOUT_CHECK_INTERVAL_MS = 1000;
-const IDLE_CHECK_INTERVAL_MS = 20;
-
-/** Lets running requests finish, for at most `timeoutMs`. */
-async function drainConnections(httpServer, timeoutMs) {
-  // close() alone ends only the connections that are idle when it is called.
-  const idleCheck = setInterval(
-    () => httpServer.closeIdleConnections(),
-    IDLE_CHECK_INTERVAL_MS,
-  );
-  const deadline = setTimeout(
-    () => httpServer.closeAllConnections(),
-    timeoutMs,
-  );
-  await once(httpServer.close(), 'close');
-  clearInterval(idleCheck);
-  clearTimeout(deadline);
-}
 
 /**
  * @param {object} options
@@ -73,14 +53,7 @@ export async function startServer({ config, logger, rateLimits, timeouts }) {
     proxyCount: config.TRUST_PROXY,
   });
 
-  const httpServer = createServer(
-    {
-      requestTimeout: requestMs,
-      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
-      connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
-    },
-    app,
-  );
+  const httpServer = createHttpServer(app, requestMs);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const { port } = httpServer.address();
   const stopCleanup = startExpiredRowCleanup(database, logger);
@@ -88,7 +61,7 @@ export async function startServer({ config, logger, rateLimits, timeouts }) {
 
   async function close() {
     logger.info('server stopping');
-    await drainConnections(httpServer, shutdownMs);
+    await closeHttpServer(httpServer, shutdownMs);
     await stopCleanup();
     await database.close();
     mailer.close();

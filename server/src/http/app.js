@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
@@ -13,6 +14,28 @@ import { logRequests } from './requestLog.js';
 // About twice the size of a push of 500 drink entries.
 const BODY_LIMIT = '256kb';
 const AUTHENTICATED_PATHS = ['/sync', '/account', '/auth/sign-out'];
+
+// The headers that are turned off apply only to HTML documents.
+const HELMET_OPTIONS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
+// Rows are so repetitive that the fastest levels achieve most of the saving.
+const COMPRESSION_OPTIONS = {
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 function disableCaching(request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
@@ -31,9 +54,9 @@ export function createApp({
   app.set('etag', false);
 
   app.use(logRequests(logger));
-  app.use(helmet());
+  app.use(helmet(HELMET_OPTIONS));
   app.use(disableCaching);
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(AUTHENTICATED_PATHS, requireSession(database));
   app.use(express.json({ limit: BODY_LIMIT }));
   app.use(

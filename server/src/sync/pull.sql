@@ -1,14 +1,13 @@
--- Reads one page of changes. It is one statement, and therefore reads all
--- three tables from one snapshot.
+-- Reads one page of changes as the JSON text of a PullResponse. It is one
+-- statement, and therefore reads all three tables from one snapshot.
 --
 --   $1  user id
---   $2  cursor, exclusive
---   $3  maximum number of rows
+--   $2  cursor, exclusive; null selects every row
+--   $3  page size
 --
--- Each branch has its own LIMIT, so that a page is a bounded index scan
--- however many rows follow it.
-SELECT collection, fields, to_iso_string(changed_at) AS cursor
-FROM (
+-- One extra row shows whether another page follows. Each branch has its own
+-- LIMIT, so that a page is a bounded index scan however many rows follow it.
+WITH changes AS (
   (
     SELECT 'settings' AS collection, changed_at, to_json(api_row) AS fields
     FROM settings, LATERAL (
@@ -17,8 +16,9 @@ FROM (
         daily_goal_ml AS "dailyGoalMl",
         to_iso_string(updated_at) AS "updatedAt"
     ) AS api_row
-    WHERE user_id = $1 AND changed_at > $2
-    ORDER BY changed_at LIMIT $3
+    WHERE user_id = $1
+      AND changed_at > coalesce($2::timestamptz, '-infinity')
+    ORDER BY changed_at LIMIT $3::integer + 1
   )
   UNION ALL
   (
@@ -28,8 +28,9 @@ FROM (
         to_iso_string(created_at) AS "createdAt",
         to_iso_string(updated_at) AS "updatedAt", deleted
     ) AS api_row
-    WHERE user_id = $1 AND changed_at > $2
-    ORDER BY changed_at LIMIT $3
+    WHERE user_id = $1
+      AND changed_at > coalesce($2::timestamptz, '-infinity')
+    ORDER BY changed_at LIMIT $3::integer + 1
   )
   UNION ALL
   (
@@ -39,8 +40,25 @@ FROM (
         day_key AS "dayKey", to_iso_string(created_at) AS "createdAt",
         to_iso_string(updated_at) AS "updatedAt", deleted
     ) AS api_row
-    WHERE user_id = $1 AND changed_at > $2
-    ORDER BY changed_at LIMIT $3
+    WHERE user_id = $1
+      AND changed_at > coalesce($2::timestamptz, '-infinity')
+    ORDER BY changed_at LIMIT $3::integer + 1
   )
-) AS changes
-ORDER BY changed_at LIMIT $3
+  ORDER BY changed_at LIMIT $3::integer + 1
+),
+
+page AS (
+  SELECT * FROM changes ORDER BY changed_at LIMIT $3::integer
+)
+
+SELECT json_build_object(
+  'settings',
+  coalesce(json_agg(fields) FILTER (WHERE collection = 'settings'), '[]'),
+  'timeLabels',
+  coalesce(json_agg(fields) FILTER (WHERE collection = 'timeLabels'), '[]'),
+  'drinkEntries',
+  coalesce(json_agg(fields) FILTER (WHERE collection = 'drinkEntries'), '[]'),
+  'cursor', to_iso_string(coalesce(max(changed_at), $2)),
+  'hasMore', (SELECT count(*) FROM changes) > $3
+)::text AS page_json
+FROM page

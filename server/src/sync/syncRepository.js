@@ -15,53 +15,45 @@ const PULL_SQL = readFileSync(new URL('pull.sql', import.meta.url), 'utf8');
  */
 
 /**
- * @param {import('../database.js').Queryable} database
- * @param {string} userId
  * @param {Changes} changes Valid rows with distinct ids.
- * @returns {Promise<boolean>} False if the account has been deleted.
+ * @returns {(Buffer | number)[]} Parameters $2 to $7 of push.sql.
  */
-export async function saveChanges(database, userId, changes) {
-  const { settings, timeLabels, drinkEntries } = changes;
-  const { rowCount } = await database.query({
-    name: 'push',
-    text: PUSH_SQL,
-    values: [
-      userId,
-      JSON.stringify(settings),
-      settings.length,
-      JSON.stringify(timeLabels),
-      timeLabels.length,
-      JSON.stringify(drinkEntries),
-      drinkEntries.length,
-    ],
-  });
-  return rowCount === 1;
+export function encodeChanges({ settings, timeLabels, drinkEntries }) {
+  return [settings, timeLabels, drinkEntries].flatMap(rows => [
+    Buffer.from(JSON.stringify(rows)),
+    rows.length,
+  ]);
 }
 
 /**
  * @param {import('../database.js').Queryable} database
  * @param {string} userId
- * @param {string} [since] The cursor of the previous page.
- * @returns {Promise<Changes & {cursor: string | null, hasMore: boolean}>}
+ * @param {ReturnType<typeof encodeChanges>} encodedChanges
+ * @returns {Promise<boolean>} False if the account has been deleted.
  */
-export async function readChanges(database, userId, since) {
-  // The one extra row shows whether another page follows.
+export async function saveChanges(database, userId, encodedChanges) {
+  const { rowCount } = await database.query({
+    name: 'push',
+    text: PUSH_SQL,
+    values: [userId, ...encodedChanges],
+  });
+  return rowCount === 1;
+}
+
+/**
+ * PostgreSQL serializes the page. Parsing 1,000 rows only to serialize them
+ * again would block the event loop for every other request.
+ *
+ * @param {import('../database.js').Queryable} database
+ * @param {string} userId
+ * @param {string} [since] The cursor of the previous page.
+ * @returns {Promise<string>} The JSON text of a `PullResponse`.
+ */
+export async function readPageJson(database, userId, since) {
   const { rows } = await database.query({
     name: 'pull',
     text: PULL_SQL,
-    values: [userId, since ?? '-infinity', PAGE_SIZE + 1],
+    values: [userId, since, PAGE_SIZE],
   });
-
-  const page = {
-    settings: [],
-    timeLabels: [],
-    drinkEntries: [],
-    cursor: since ?? null,
-    hasMore: rows.length > PAGE_SIZE,
-  };
-  for (const { collection, fields, cursor } of rows.slice(0, PAGE_SIZE)) {
-    page[collection].push(fields);
-    page.cursor = cursor;
-  }
-  return page;
+  return rows[0].page_json;
 }

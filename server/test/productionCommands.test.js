@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  allocateTemporaryDatabase,
+  createDatabaseIfMissing,
+  withClient,
+} from '../dev/databases.js';
+import { LOCAL_ENVIRONMENT } from '../dev/localServer.js';
+import { startProcess } from './support/processes.js';
+
+const START_COMMAND = [process.execPath, 'src/index.js'];
+const MIGRATE_COMMAND = ['npm', 'run', 'migrate'];
+
+test('starting without configuration exits and names each required variable', async t => {
+  const { exitCode, output } = startProcess(t, START_COMMAND, {});
+
+  assert.equal(await exitCode, 1);
+  assert.deepEqual(output.stderr.match(/[A-Z]+_[A-Z]+/g), [
+    'AUTH_SECRET',
+    'DATABASE_URL',
+    'MAIL_FROM',
+    'SMTP_URL',
+  ]);
+});
+
+test('starting with invalid values exits and names each variable, without its value', async t => {
+  const { exitCode, output } = startProcess(t, START_COMMAND, {
+    ...LOCAL_ENVIRONMENT,
+    AUTH_SECRET: 'short-hunter2',
+    DATABASE_URL: 'postgres://user:hunter2#@127.0.0.1/litremark',
+    MAIL_FROM: 'Litremark',
+    PORT: '65536',
+    SMTP_URL: 'https://user:hunter2@127.0.0.1',
+    TRUST_PROXY: 'true',
+  });
+
+  assert.equal(await exitCode, 1);
+  assert.deepEqual(output.stderr.match(/[A-Z_]{4,}|hunter2/g), [
+    'AUTH_SECRET',
+    'DATABASE_URL',
+    'MAIL_FROM',
+    'PORT',
+    'SMTP_URL',
+    'TRUST_PROXY',
+  ]);
+});
+
+test('npm run migrate creates the schema, and a second run keeps its rows', async t => {
+  const { url, drop } = allocateTemporaryDatabase();
+  await createDatabaseIfMissing(url);
+  t.after(drop);
+  const query = sql => withClient(url, client => client.query(sql));
+  const migrate = () =>
+    startProcess(t, MIGRATE_COMMAND, { DATABASE_URL: url }).exitCode;
+  await migrate();
+  await query(`INSERT INTO accounts (email) VALUES ('a@example.com')`);
+
+  const exitCode = await migrate();
+
+  assert.equal(exitCode, 0);
+  assert.equal((await query('SELECT FROM accounts')).rowCount, 1);
+});
