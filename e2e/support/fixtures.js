@@ -8,12 +8,18 @@ function isApiResponseLog(message) {
   );
 }
 
+// Reanimated's development build announces the setting that the tests turn on.
+function isReducedMotionNotice(message) {
+  return message.text().startsWith('[Reanimated] Reduced motion setting');
+}
+
 function collectConsoleProblems(context, problems) {
   context.on('weberror', webError => problems.push(webError.error().stack));
   context.on('console', message => {
     if (
       ['error', 'warning'].includes(message.type()) &&
-      !isApiResponseLog(message)
+      !isApiResponseLog(message) &&
+      !isReducedMotionNotice(message)
     ) {
       problems.push(message.text());
     }
