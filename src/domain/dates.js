@@ -34,6 +34,10 @@ export function getWeekday(dayKey) {
   return new Date(dayKey).getUTCDay();
 }
 
+export function getYear(dayKey) {
+  return Number(dayKey.slice(0, 4));
+}
+
 /** Returns "YYYY-MM". */
 export function getMonthKey(dayKey) {
   return dayKey.slice(0, 7);

@@ -1,8 +1,16 @@
+import { HABIT_DAY_GOAL } from '../domain/habit';
 import { createDaySummary } from '../domain/periods';
 
 /** History can reach the later of today and the last drink, as after travel. */
 export function selectLastDayKey({ dayRange, todayKey }) {
   return dayRange?.lastDayKey > todayKey ? dayRange.lastDayKey : todayKey;
+}
+
+export function selectIsCelebrationDue({ preferences, progress }) {
+  return (
+    preferences.celebrationStatus === 'due' &&
+    progress.habitDayCount >= HABIT_DAY_GOAL
+  );
 }
 
 /**

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../context/ServicesContext';
+import { useActions, useAppState } from '../context/StoreContext';
+import { MINUTE_MS } from '../domain/dates';
+
+/** Keeps the store's foreground flag, time and day current. */
+export function useAppLifecycle() {
+  const { clock } = useServices();
+  const { setForeground, refreshClock } = useActions();
+  const isForeground = useAppState(state => state.isForeground);
+
+  useEffect(() => {
+    // iOS mounts the app in the background for a notification action.
+    setForeground(AppState.currentState !== 'background');
+    const subscription = AppState.addEventListener('change', status =>
+      setForeground(status === 'active'),
+    );
+    return () => subscription.remove();
+  }, [setForeground]);
+
+  useEffect(() => {
+    let timeoutId;
+    function scheduleNextMinute() {
+      const delayMs = MINUTE_MS - (clock.getNow() % MINUTE_MS);
+      timeoutId = setTimeout(() => {
+        refreshClock();
+        scheduleNextMinute();
+      }, delayMs);
+    }
+    if (isForeground) {
+      scheduleNextMinute();
+    }
+    return () => clearTimeout(timeoutId);
+  }, [clock, isForeground, refreshClock]);
+}

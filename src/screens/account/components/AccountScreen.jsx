@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
+import { StackHeader } from '../../../components/Headers';
+import { SKY_GRADIENT, Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useAppState } from '../../../context/StoreContext';
+import { useWindowLayout } from '../../../hooks/useLayout';
+
+/**
+ * The layout of the sign-in and password screens. The buttons scroll with the
+ * form, so that the keyboard leaves room for the fields on a small phone.
+ */
+export function AccountScreen({
+  headerTitle,
+  icon,
+  title,
+  message,
+  email,
+  buttons,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { isShort } = useWindowLayout();
+  const isOnline = useAppState(state => state.isOnline);
+  return (
+    <Screen
+      gradient={SKY_GRADIENT}
+      header={<StackHeader title={headerTitle} />}
+    >
+      {!isOnline && (
+        <Banner
+          icon="offline"
+          title={t('account.offline.title')}
+          message={t('account.offline.message')}
+        />
+      )}
+      <View className={isShort ? '' : 'pt-4'}>
+        <EmptyState
+          icon={icon}
+          illustration={isShort ? null : undefined}
+          title={title}
+          message={message}
+        >
+          {email && (
+            <Text weight="bold" className="-mt-2 text-center">
+              {email}
+            </Text>
+          )}
+        </EmptyState>
+      </View>
+      {children}
+      <View className="grow justify-end gap-2 pt-2">{buttons}</View>
+    </Screen>
+  );
+}

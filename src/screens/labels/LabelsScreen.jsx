@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { ChipButton } from '../../components/Chip';
+import { TabHeader } from '../../components/Headers';
+import { Screen } from '../../components/Screen';
+import { showSnackbar } from '../../components/Snackbar';
+import { useAppState } from '../../context/StoreContext';
+import {
+  MAX_LABEL_COUNT,
+  findNextLabel,
+  getActiveLabels,
+} from '../../domain/labels';
+import { useFormatters } from '../../hooks/useFormatters';
+import { LabelRow } from './components/LabelRow';
+import { LabelsEmptyState } from './components/LabelsEmptyState';
+import { ReminderBanners } from './components/ReminderBanners';
+
+export function LabelsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const labels = useAppState(state => state.labels);
+  const timeOfDay = useAppState(state => state.timeOfDay);
+  const { dayStart, dayEnd } = useAppState(state => state.settings);
+  const activeLabels = getActiveLabels(labels);
+  const nextLabel = findNextLabel(activeLabels, timeOfDay);
+  const isAtLimit = labels.length >= MAX_LABEL_COUNT;
+
+  function addLabel() {
+    if (isAtLimit) {
+      showSnackbar({ message: t('common.errors.labelLimit'), isError: true });
+    } else {
+      navigation.navigate('LabelEditor');
+    }
+  }
+
+  const addButton = (
+    <Button
+      label={t('labels.add')}
+      icon="add"
+      variant={isAtLimit ? 'secondary' : 'primary'}
+      onPress={addLabel}
+    />
+  );
+  if (labels.length === 0) {
+    return (
+      <Screen hasTabBar>
+        <TabHeader title={t('labels.title')} />
+        <ReminderBanners />
+        <LabelsEmptyState addButton={addButton} />
+      </Screen>
+    );
+  }
+
+  const summary = t('labels.summary', {
+    count: labels.length,
+    max: MAX_LABEL_COUNT,
+    start: formatTime(dayStart),
+    end: formatTime(dayEnd),
+  });
+  return (
+    <Screen hasTabBar footer={addButton}>
+      <TabHeader title={t('labels.title')} subtitle={summary}>
+        {activeLabels.length > 0 && (
+          <ChipButton
+            icon="print"
+            text={t('labels.print.title')}
+            onPress={() => navigation.navigate('PrintSheet')}
+          />
+        )}
+      </TabHeader>
+      <ReminderBanners />
+      <ListCard>
+        {labels.map(label => (
+          <LabelRow
+            key={label.id}
+            label={label}
+            isNext={label === nextLabel}
+            isActive={activeLabels.includes(label)}
+            onPress={() =>
+              navigation.navigate('LabelEditor', { labelId: label.id })
+            }
+          />
+        ))}
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { TAB_BAR_HEIGHT } from '../constants/layout';
+import { usePalette } from '../context/ThemeContext';
+import { useWindowLayout } from '../hooks/useLayout';
+
+const TABS = {
+  Today: { icon: 'drop', titleKey: 'today.title' },
+  Labels: { icon: 'labels', titleKey: 'labels.title' },
+  History: { icon: 'history', titleKey: 'history.title' },
+  Settings: { icon: 'settings', titleKey: 'settings.title' },
+};
+
+export function TabBar({ state, navigation }) {
+  const { t } = useTranslation();
+  const { bottomInset } = useWindowLayout();
+  const boxShadow = `0 6px 24px 2px ${usePalette().shadow}`;
+
+  return (
+    <View
+      className="absolute w-full max-w-content self-center px-4"
+      style={{ bottom: bottomInset }}
+    >
+      <View
+        role="tablist"
+        className="flex-row items-center rounded-full bg-surface px-1.5"
+        style={{ height: TAB_BAR_HEIGHT, boxShadow }}
+      >
+        {state.routes.map((route, index) => {
+          const { icon, titleKey } = TABS[route.name];
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'textMuted';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={t(titleKey)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route.name)}
+              layoutClassName="flex-1"
+              className={`h-14 items-center justify-center gap-0.5 rounded-full ${isSelected ? 'bg-accentTint' : ''}`}
+            >
+              <Icon name={icon} size={19} color={color} />
+              <Text
+                variant="micro"
+                weight={isSelected ? 'bold' : 'medium'}
+                color={color}
+              >
+                {t(titleKey)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
