@@ -1,14 +1,8 @@
 import { createFaultyKeyValueStore } from '../../test/createFaultyKeyValueStore';
-import {
-  createMockPhone,
-  openAppWithLabels,
-} from '../../test/reminders/mockPhone/createMockPhone';
+import { startPhone } from '../../test/reminders/mockPhone/createMockPhone';
 import { EVENT_TYPE } from '../../test/reminders/mockPhone/createMockSystem';
 
 // What must hold on both platforms. The clock starts at 2027-01-21 08:00 UTC.
-
-const startPhone = (times, options) =>
-  openAppWithLabels(createMockPhone(options), times);
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,13 +1,11 @@
 import {
   createMockPhone,
   openAppWithLabels,
+  startPhone,
 } from '../../test/reminders/mockPhone/createMockPhone';
 import { AUTHORIZATION } from '../../test/reminders/mockPhone/createMockSystem';
 
 // What must hold on both platforms. The clock starts at 2027-01-21 08:00 UTC.
-
-const startPhone = (times, options) =>
-  openAppWithLabels(createMockPhone(options), times);
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,7 +1,4 @@
-import {
-  createMockPhone,
-  openAppWithLabels,
-} from '../../test/reminders/mockPhone/createMockPhone';
+import { startPhone } from '../../test/reminders/mockPhone/createMockPhone';
 import {
   ON_TRACK_BODY,
   QUOTE_BODY_PATTERN,
@@ -10,8 +7,6 @@ import {
 // What must hold on both platforms. The clock starts at 2027-01-21 08:00 UTC.
 
 const quoteBody = expect.stringMatching(QUOTE_BODY_PATTERN);
-const startPhone = (times, options) =>
-  openAppWithLabels(createMockPhone(options), times);
 
 afterEach(() => jest.restoreAllMocks());
 

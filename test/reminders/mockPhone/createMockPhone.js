@@ -145,3 +145,8 @@ export async function openAppWithLabels(phone, times) {
   );
   return phone;
 }
+
+/** Returns a new phone whose app is open, with a label at each of `times`. */
+export function startPhone(times, options) {
+  return openAppWithLabels(createMockPhone(options), times);
+}
