@@ -18,12 +18,19 @@ const HERMESC_PATH = path.join(
   }[process.platform],
 );
 
-// The defaults of React Native's Gradle plugin and of react-native-xcode.sh.
-// Without -output-source-map, hermesc keeps debug information in the bytecode.
-const HERMESC_FLAGS = {
-  android: ['-O', '-output-source-map'],
-  ios: ['-O'],
-};
+/**
+ * Returns the flags that the platform's release build passes to hermesc. Without
+ * -output-source-map, the bytecode keeps its debug information. Gradle always
+ * passes it, and Xcode only when SOURCEMAP_FILE is set.
+ */
+function readHermescFlags(platform) {
+  const hasSourceMap =
+    platform === 'android' ||
+    /^export SOURCEMAP_FILE=/m.test(
+      fs.readFileSync(path.join(ROOT_DIRECTORY, 'ios/.xcode.env'), 'utf8'),
+    );
+  return hasSourceMap ? ['-O', '-output-source-map'] : ['-O'];
+}
 
 function runProgram(programPath, programArguments) {
   execFileSync(programPath, programArguments, {
@@ -54,7 +61,7 @@ function buildBundle(platform) {
   runProgram(HERMESC_PATH, [
     '-w',
     '-emit-binary',
-    ...HERMESC_FLAGS[platform],
+    ...readHermescFlags(platform),
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
