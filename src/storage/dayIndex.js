@@ -2,6 +2,8 @@ import { sumAmounts } from '../domain/drinks';
 
 const getDayIndexKey = dayKey => `index:day:${dayKey}`;
 
+const getListedRow = record => (record?.row.deleted ? undefined : record?.row);
+
 /** Lists each day's drinks that are not deleted, and keeps its total current. */
 export function createDayIndex(store, records, dayTotals) {
   const readIds = dayKey =>
@@ -36,14 +38,20 @@ export function createDayIndex(store, records, dayTotals) {
       };
 
       for (const { table, id, previousRecord, record } of changes) {
-        if (table !== 'drinkEntries') {
+        const previousRow = getListedRow(previousRecord);
+        const row = getListedRow(record);
+        // A sync that only changes a record's status leaves its day as it is.
+        const isDayUnchanged =
+          row?.dayKey === previousRow?.dayKey &&
+          row?.amountMl === previousRow?.amountMl;
+        if (table !== 'drinkEntries' || isDayUnchanged) {
           continue;
         }
-        if (previousRecord) {
-          getIds(previousRecord.row.dayKey).delete(id);
+        if (previousRow) {
+          getIds(previousRow.dayKey).delete(id);
         }
-        if (record && !record.row.deleted) {
-          getIds(record.row.dayKey).add(id);
+        if (row) {
+          getIds(row.dayKey).add(id);
         }
       }
       idsByDayKey.forEach((ids, dayKey) => writeIds(dayKey, ids));
