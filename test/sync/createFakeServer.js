@@ -1,4 +1,4 @@
-import { randomUUID } from 'crypto';
+import { v4 as createUuid } from 'uuid';
 import {
   CODE_LENGTH,
   RESEND_WAIT_SECONDS,
@@ -35,13 +35,13 @@ export function createFakeServer({ clock, pageSize }) {
   let lastCode = null;
 
   function issueAccessToken(session) {
-    session.accessToken = randomUUID();
+    session.accessToken = createUuid();
     session.expiresAt = clock.getNow() + ACCESS_LIFETIME_MS;
     return session.accessToken;
   }
 
   function createSession(account) {
-    const session = { account, refreshToken: randomUUID() };
+    const session = { account, refreshToken: createUuid() };
     sessions.push(session);
     const { userId, email, createdAt } = account;
     return createSuccess({
@@ -62,7 +62,7 @@ export function createFakeServer({ clock, pageSize }) {
   function findOrCreateAccount(email) {
     if (!accountsByEmail.has(email)) {
       accountsByEmail.set(email, {
-        userId: randomUUID(),
+        userId: createUuid(),
         email,
         createdAt: new Date(clock.getNow()).toISOString(),
         rowStore: createFakeRowStore(),
