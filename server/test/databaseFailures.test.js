@@ -82,21 +82,27 @@ test('a server started while the database is down becomes healthy later', async 
   assert.equal((await server.api.getHealth()).status, 200);
 });
 
-test('a connection terminated within a transaction gives 503 and the server continues', async t => {
-  const { email, userId } = await signIn();
-  const server = await startServerProcess(t, environment);
-  const code = await receiveCode(email);
+for (const [description, interrupt] of [
+  ['terminated by PostgreSQL', () => database.terminateServerConnections()],
+  ['lost on the network', proxy => proxy.disconnect()],
+]) {
+  test(`a connection ${description} within a transaction gives 503 and the server continues`, async t => {
+    const { email, userId } = await signIn();
+    const { proxy, server } = await startServerBehindProxy(t);
+    const code = await receiveCode(email);
 
-  const response = await database.lockAccount(userId, async () => {
-    const request = server.api.verifyCode(email, code);
-    await database.waitForBlockedQueries(1);
-    await database.terminateServerConnections();
-    return request;
+    const response = await database.lockAccount(userId, async () => {
+      const request = server.api.verifyCode(email, code);
+      await database.waitForBlockedQueries(1);
+      await interrupt(proxy);
+      return request;
+    });
+
+    assertError(response, 503, 'database_unavailable');
+    proxy.restore();
+    await waitUntilHealthy(server.api);
   });
-
-  assertError(response, 503, 'database_unavailable');
-  await waitUntilHealthy(server.api);
-});
+}
 
 test('a push that exceeds the statement timeout gets 503 and stores nothing', async t => {
   const user = await signIn();

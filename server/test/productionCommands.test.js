@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import {
   allocateTemporaryDatabase,
   createDatabaseIfMissing,
+  createTemporaryDatabase,
   withClient,
 } from '../dev/databases.js';
 import { LOCAL_ENVIRONMENT } from '../dev/localServer.js';
@@ -43,6 +44,22 @@ test('starting with invalid values exits and names each variable, without its va
     'SMTP_URL',
     'TRUST_PROXY',
   ]);
+});
+
+test('SIGTERM to npm start shuts the server down', async t => {
+  const { url, drop } = await createTemporaryDatabase();
+  t.after(drop);
+  const { output, stop, waitForOutput } = startProcess(t, ['npm', 'start'], {
+    ...LOCAL_ENVIRONMENT,
+    DATABASE_URL: url,
+    SMTP_URL: 'smtp://127.0.0.1',
+    LOG_LEVEL: 'info',
+  });
+  await waitForOutput(/server listening/);
+
+  await stop('SIGTERM');
+
+  assert.match(output.stdout, /server stopped/);
 });
 
 test('npm run migrate creates the schema, and a second run keeps its rows', async t => {
