@@ -11,6 +11,7 @@ export const EMAILS = [EMAIL, OTHER_EMAIL];
 export const PASSWORD = 'two litres a day';
 
 const HOUR_MS = 3_600_000;
+const SYNC_PATHS = ['/sync/push', '/sync/pull', '/auth/refresh'];
 const LABEL_TIMES = ['10:00', '12:00', '14:00'];
 
 /**
@@ -22,9 +23,44 @@ const LABEL_TIMES = ['10:00', '12:00', '14:00'];
  * @property {object} state The store's state when the action starts.
  */
 
-/** Picks from the latest drinks, so that devices often change the same one. */
+/** Picks from the latest drinks, so that changes often meet on the same one. */
 const pickDrink = ({ random, runtime }) =>
-  random.pickItem(listDrinks(runtime).slice(-4));
+  random.pickItem(listDrinks(runtime).slice(-3));
+
+function editDrink(context) {
+  const entry = pickDrink(context);
+  if (entry) {
+    changeAmount(context.runtime, entry, context.random.getInteger(1, 2000));
+  }
+}
+
+/** An Undo may follow, before or after a sync has purged the tombstone. */
+async function deleteDrink(context) {
+  const { random, state } = context;
+  const entry = pickDrink(context);
+  if (!entry) {
+    return;
+  }
+  state.deleteDrink(entry.id);
+  if (random.isChosen(0.5)) {
+    state.syncNow();
+  }
+  if (random.isChosen(0.4)) {
+    await waitForDelay(random.getInteger(1000, 7000));
+    state.restoreDrink(entry);
+  }
+}
+
+/** Leaves a response in flight, which arrives during the next action or after it. */
+async function startSlowSync({ world, device, random, state }) {
+  device.delayedPath = random.pickItem(SYNC_PATHS);
+  if (device.delayedPath === '/auth/refresh') {
+    world.server.expireAccessTokens();
+  }
+  state.logDrink();
+  state.syncNow();
+  await waitForDelay(random.getInteger(500, 1500));
+}
 
 /** Wraps an action that blocks the screen, so that a device runs one at a time. */
 function createModalAction(runAction) {
@@ -58,38 +94,22 @@ export async function signInAs({ device, random, state }, email) {
   }
 }
 
-/** Two devices in three use the first account, so that conflicts are common. */
+/** Two sign-ins in three use the first account, so that conflicts are common. */
 const pickEmail = random => random.pickItem([EMAIL, ...EMAILS]);
 
 /** @type {Record<string, [weight: number, run: (context: ActionContext) => unknown]>} */
 const ACTIONS = {
   logDrink: [14, ({ state }) => state.logDrink()],
-  editDrink: [
-    10,
-    context => {
-      const entry = pickDrink(context);
-      if (entry) {
-        changeAmount(
-          context.runtime,
-          entry,
-          context.random.getInteger(1, 2000),
-        );
-      }
-    },
-  ],
-  deleteDrink: [
-    8,
+  editDrink: [8, editDrink],
+  deleteDrink: [6, deleteDrink],
+  changeDuringPush: [
+    6,
     async context => {
       const { random, state } = context;
-      const entry = pickDrink(context);
-      if (!entry) {
-        return;
-      }
-      state.deleteDrink(entry.id);
-      if (random.isChosen(0.4)) {
-        await waitForDelay(random.getInteger(1000, 7000));
-        state.restoreDrink(entry);
-      }
+      editDrink(context);
+      state.syncNow();
+      await waitForDelay(random.getInteger(100, 400));
+      await random.pickItem([editDrink, deleteDrink])(context);
     },
   ],
   toggleLabel: [
@@ -157,6 +177,7 @@ const ACTIONS = {
   switchAccount: [
     3,
     createModalAction(async context => {
+      await startSlowSync(context);
       await context.state.signOut();
       await signInAs(context, context.random.pickItem(EMAILS));
     }),

@@ -5,6 +5,8 @@ import { ApiError } from '../../../src/api/ApiError';
 import { createDevice, listDrinks } from '../syncHelpers';
 import { waitForDelay } from './virtualTime';
 
+const SLOW_RESPONSE_MS = 9000;
+
 /** A fault that the simulation caused on purpose. */
 export class InjectedError extends Error {}
 
@@ -16,11 +18,14 @@ export function createSimulatedDevice(world) {
   const { random, server, interceptRequest, createId } = world;
   const storage = createMemoryKeyValueStore();
   const keychain = createMemoryTokenStore();
+  const pagesByCursor = new Map();
   const device = {
     ledger: world.ledger.createDeviceLedger(),
     networkMonitor: createSettableNetworkMonitor(),
     clockSkewMs: 0,
     isKeychainLocked: false,
+    /** The next request to this path gets a slow response. */
+    delayedPath: null,
     /** What the user answered in the latest sign-in, if asked. */
     signInChoice: null,
     /** The current process: `{runtime, remainingWriteCount, hasCrashed, isBusy}`. */
@@ -69,15 +74,21 @@ export function createSimulatedDevice(world) {
       if (process.hasCrashed || !device.networkMonitor.isOnline()) {
         throw new ApiError('offline');
       }
+      const isDelayed = request.path === device.delayedPath;
+      device.delayedPath = isDelayed ? null : device.delayedPath;
       const response = await interceptRequest(request, deliverRequest);
-      process.lastResponseBody = response.body;
+      if (isDelayed) {
+        await waitForDelay(SLOW_RESPONSE_MS);
+      }
+      if (response.body?.cursor) {
+        pagesByCursor.set(response.body.cursor, response.body);
+      }
       return response;
     });
   }
 
   /** Tells the ledger which drinks the user wrote and which were downloaded. */
-  function observeDatabase(process) {
-    const { database } = process.runtime;
+  function observeDatabase({ runtime: { database } }) {
     const { saveRows, commitWrites } = database;
     database.saveRows = (tableRows, preferences) => {
       saveRows(tableRows, preferences);
@@ -88,8 +99,9 @@ export function createSimulatedDevice(world) {
     };
     database.commitWrites = transaction => {
       commitWrites(transaction);
-      if (transaction.syncState?.lastPulledAt) {
-        device.ledger.recordPull(process.lastResponseBody.drinkEntries ?? []);
+      const page = pagesByCursor.get(transaction.syncState?.lastPulledAt);
+      if (page) {
+        device.ledger.recordPull(page.drinkEntries);
       }
     };
   }
