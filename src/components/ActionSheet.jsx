@@ -10,7 +10,13 @@ import { Sheet } from './Sheet';
  *
  * @param {{button: object}} props `button` holds the props of the `Button`.
  */
-export function ActionSheet({ button, errorKey, onSubmit, ...sheetProps }) {
+export function ActionSheet({
+  button,
+  cancelLabel,
+  errorKey,
+  onSubmit,
+  ...sheetProps
+}) {
   const sheetRef = useRef(null);
   const { runTask, isBusy, errorMessage } = useTask(errorKey);
 
@@ -32,6 +38,14 @@ export function ActionSheet({ button, errorKey, onSubmit, ...sheetProps }) {
             isBusy={isBusy}
             onPress={() => runTask(submitAndDismiss)}
           />
+          {cancelLabel && (
+            <Button
+              variant="plain"
+              label={cancelLabel}
+              disabled={isBusy}
+              onPress={() => sheetRef.current.dismiss()}
+            />
+          )}
         </>
       }
       {...sheetProps}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Icon, IconTile } from './Icon';
+import { CheckMark } from './CheckMark';
+import { IconTile } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,7 +33,7 @@ export function ChoiceList({ label, options, value, onChange }) {
             <View
               className={`h-6 w-6 items-center justify-center rounded-full border-2 ${isSelected ? 'border-accent bg-accent' : 'border-track'}`}
             >
-              {isSelected && <Icon name="check" size={12} color="onAccent" />}
+              {isSelected && <CheckMark size={12} color="onAccent" />}
             </View>
           </Touchable>
         );

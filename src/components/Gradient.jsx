@@ -41,3 +41,13 @@ export function Gradient({ colors, opacities, isHorizontal = false }) {
     </View>
   );
 }
+
+/** Fades out content that scrolls under the controls at the bottom of a screen. */
+export function BackgroundFade() {
+  return (
+    <Gradient
+      colors={['background', 'background', 'background']}
+      opacities={[0, 1, 1]}
+    />
+  );
+}

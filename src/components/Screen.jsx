@@ -1,16 +1,20 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useWindowLayout } from '../hooks/useLayout';
-import { Gradient } from './Gradient';
+import { BackgroundFade, Gradient } from './Gradient';
 
 const COLUMN_CLASSES = 'w-full max-w-content self-center px-5';
 
-export const SKY_GRADIENT = ['accentTint', 'background', 'background'];
+// Palette keys from top to bottom.
+const GRADIENTS = {
+  sky: ['accentTint', 'background', 'background'],
+  celebration: ['celebrationTop', 'celebrationBottom'],
+};
 
 /**
  * The frame of every screen: safe areas, a fixed header, scrolling content, and
  * a footer that stays above the tab bar and the keyboard.
  *
- * @param {{gradient?: string[]}} props `gradient` holds palette keys.
+ * @param {{gradient?: keyof GRADIENTS}} props
  */
 export function Screen({
   header,
@@ -23,7 +27,7 @@ export function Screen({
   const bottomClearance = hasTabBar ? tabBarClearance : bottomInset + 4;
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: topInset }}>
-      {gradient && <Gradient colors={gradient} />}
+      {gradient && <Gradient colors={GRADIENTS[gradient]} />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {header && (
           <View className={`${COLUMN_CLASSES} pb-2 pt-1`}>{header}</View>
@@ -46,6 +50,11 @@ export function Screen({
             className={`${COLUMN_CLASSES} gap-2`}
             style={{ paddingBottom: bottomClearance }}
           >
+            {gradient !== 'celebration' && (
+              <View className="absolute -top-3 inset-x-0 h-3">
+                <BackgroundFade />
+              </View>
+            )}
             {footer}
           </View>
         )}

@@ -4,11 +4,16 @@ import { useServices } from '../context/ServicesContext';
 import { useActions, useAppState } from '../context/StoreContext';
 import { MINUTE_MS } from '../domain/dates';
 
-/** Keeps the store's foreground flag, time and day current. */
+/** Does the work that follows launch, foreground and the passing minutes. */
 export function useAppLifecycle() {
-  const { clock } = useServices();
+  const { clock, fileService, crashReporter } = useServices();
   const { setForeground, refreshClock } = useActions();
   const isForeground = useAppState(state => state.isForeground);
+
+  // A shared file outlives its share sheet, because the receiver may read it late.
+  useEffect(() => {
+    fileService.removeSharedFiles().catch(crashReporter.reportError);
+  }, [crashReporter, fileService]);
 
   useEffect(() => {
     // iOS mounts the app in the background for a notification action.

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BackgroundFade } from '../components/Gradient';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -21,12 +22,13 @@ export function TabBar({ state, navigation }) {
 
   return (
     <View
-      className="absolute w-full max-w-content self-center px-4"
-      style={{ bottom: bottomInset }}
+      className="absolute inset-x-0 bottom-0 px-4"
+      style={{ paddingBottom: bottomInset }}
     >
+      <BackgroundFade />
       <View
         role="tablist"
-        className="flex-row items-center rounded-full bg-surface px-1.5"
+        className="w-full max-w-[528px] flex-row items-center self-center rounded-full bg-surface px-1.5"
         style={{ height: TAB_BAR_HEIGHT, boxShadow }}
       >
         {state.routes.map((route, index) => {

@@ -2,14 +2,14 @@ import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { usePalette } from '../../context/ThemeContext';
 import { spreadPositions } from '../../domain/marks';
-import { Icon } from '../Icon';
+import { CheckMark } from '../CheckMark';
 import { Text } from '../Text';
 import { getBottleGeometry } from './geometry';
 
 export const MIN_CAPTION_GAP = 21;
 
 const CAPTION_HEIGHT = 24;
-const CAPTION_WIDTH = 96;
+const CAPTION_WIDTH = 110;
 const LEADER_WIDTH = 10;
 const TICK_LENGTH = 20;
 
@@ -68,11 +68,12 @@ function MarkCaption({ mark, left, centerY }) {
           color={isNext ? 'onAccent' : 'textMuted'}
           maxScale={1}
           numberOfLines={1}
+          style={{ fontVariant: ['tabular-nums'] }}
         >
           {caption}
         </Text>
         {isReached && (
-          <Icon name="check" size={12} color={isNext ? 'onAccent' : 'accent'} />
+          <CheckMark size={12} color={isNext ? 'onAccent' : 'accent'} />
         )}
       </View>
     </View>

@@ -104,7 +104,8 @@ function useWaterMotion(remainingMl, isFlowing) {
 
 export function Water({ geometry, remainingMl, isFlowing }) {
   const { scale, waterHeight, waterInset } = geometry;
-  const width = geometry.width - 2 * waterInset;
+  // Whole points, so that the waves and the body end on the same pixel.
+  const width = Math.round(geometry.width - 2 * waterInset);
   const headroom = 2 * WAVE_MIDLINE * scale;
   const motion = useWaterMotion(remainingMl, isFlowing);
   const { level, slosh } = motion;
@@ -138,7 +139,7 @@ export function Water({ geometry, remainingMl, isFlowing }) {
     <View
       className="absolute overflow-hidden"
       style={{
-        left: waterInset,
+        left: Math.round(waterInset),
         top: geometry.getLevelY(GOAL_ML) - headroom,
         width,
         height: waterHeight + headroom,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { SKY_GRADIENT, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 
 export function ErrorScreen({ error, onRetry }) {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export function ErrorScreen({ error, onRetry }) {
     error.name === 'NewerFormatError' ? 'common.newerFormat' : 'common.crash';
   return (
     <Screen
-      gradient={SKY_GRADIENT}
+      gradient="sky"
       footer={<Button label={t('common.tryAgain')} onPress={onRetry} />}
     >
       <View className="grow justify-center">

@@ -14,7 +14,6 @@ import { useActionRunner } from '../../hooks/useTask';
 import { selectIsCelebrationDue } from '../../store/historySlice';
 import { Confetti } from './components/Confetti';
 
-const GRADIENT = ['celebrationTop', 'celebrationBottom'];
 const ML_PER_LITRE = 1000;
 
 export function CelebrationScreen({ navigation }) {
@@ -52,7 +51,7 @@ export function CelebrationScreen({ navigation }) {
     />
   );
   return (
-    <Screen gradient={GRADIENT} footer={footer}>
+    <Screen gradient="celebration" footer={footer}>
       <StatusBar barStyle="light-content" />
       <Confetti />
       <View className="grow items-center justify-center gap-3">

@@ -7,7 +7,7 @@ import {
 } from 'react-native-gesture-handler';
 import { Button, IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { SKY_GRADIENT, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useWindowLayout } from '../../hooks/useLayout';
@@ -92,7 +92,7 @@ export function IntroScreen({ navigation, route }) {
   );
 
   return (
-    <Screen gradient={SKY_GRADIENT} header={header} footer={footer}>
+    <Screen gradient="sky" header={header} footer={footer}>
       <GestureDetector
         gesture={Gesture.Race(
           createSwipe(Directions.LEFT, showNextCard),

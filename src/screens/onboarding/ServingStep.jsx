@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { GOAL_ML, MIN_SERVING_ML } from '../../domain/volumes';
 import { QuestionScreen } from './components/QuestionScreen';
+import { ScaleBottle } from './components/ScaleBottle';
 
 export function ServingStep({ navigation }) {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function ServingStep({ navigation }) {
     name: 'servingMl',
     rules: { required: true },
   });
+  const remainingMl = GOAL_ML - (field.value ?? 0);
   return (
     <QuestionScreen
       stepNumber={3}
@@ -42,6 +44,12 @@ export function ServingStep({ navigation }) {
           })}
         </Text>
       )}
+      <ScaleBottle
+        remainingMl={remainingMl}
+        marks={[
+          { remainingMl, caption: t('onboarding.serving.mark'), isNext: true },
+        ]}
+      />
     </QuestionScreen>
   );
 }

@@ -2,8 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChoiceList } from '../../components/ChoiceList';
+import { GOAL_ML } from '../../domain/volumes';
+import { formatVolume } from '../../localization/formatters';
 import { QuestionScreen } from './components/QuestionScreen';
+import { ScaleBottle } from './components/ScaleBottle';
 
+const SCALE_MARKS_ML = [1500, 1000, 500];
 const UNIT_ICONS = { ml: 'unit', oz: 'glass' };
 
 export function UnitStep({ navigation }) {
@@ -32,6 +36,13 @@ export function UnitStep({ navigation }) {
         options={options}
         value={field.value}
         onChange={field.onChange}
+      />
+      <ScaleBottle
+        remainingMl={GOAL_ML}
+        marks={SCALE_MARKS_ML.map(remainingMl => ({
+          remainingMl,
+          caption: formatVolume(remainingMl, field.value),
+        }))}
       />
     </QuestionScreen>
   );

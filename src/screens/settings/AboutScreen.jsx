@@ -5,7 +5,7 @@ import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader, StackHeader } from '../../components/Headers';
 import { InfoRow } from '../../components/InfoRow';
-import { SKY_GRADIENT, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 
 const SECTIONS = {
@@ -45,7 +45,7 @@ export function AboutScreen() {
   const { t } = useTranslation();
   return (
     <Screen
-      gradient={SKY_GRADIENT}
+      gradient="sky"
       header={<StackHeader title={t('settings.about.title')} />}
     >
       <EmptyState

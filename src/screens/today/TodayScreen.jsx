@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DrinkSheet } from '../../components/amounts/DrinkSheet';
 import { Button, IconButton } from '../../components/Button';
-import { SKY_GRADIENT, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Span, Text } from '../../components/Text';
 import { DRINK_BUTTON_HEIGHT } from '../../constants/layout';
 import { useAppState } from '../../context/StoreContext';
@@ -56,7 +56,7 @@ export function TodayScreen() {
   return (
     <Screen
       hasTabBar
-      gradient={SKY_GRADIENT}
+      gradient="sky"
       footer={<DrinkButtons onOpenSheet={() => setIsSheetOpen(true)} />}
     >
       <View className="grow">

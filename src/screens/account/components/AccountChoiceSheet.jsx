@@ -34,6 +34,7 @@ export function AccountChoiceSheet({ email, onClose }) {
         variant: choice === 'remove' ? 'danger' : 'primary',
         disabled: choice === null,
       }}
+      cancelLabel={t('common.cancel')}
       onSubmit={() => resolveSignIn(choice)}
       onClose={cancelAndClose}
     >

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { StackHeader } from '../../../components/Headers';
-import { SKY_GRADIENT, Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useAppState } from '../../../context/StoreContext';
 import { useWindowLayout } from '../../../hooks/useLayout';
@@ -25,10 +25,7 @@ export function AccountScreen({
   const { isShort } = useWindowLayout();
   const isOnline = useAppState(state => state.isOnline);
   return (
-    <Screen
-      gradient={SKY_GRADIENT}
-      header={<StackHeader title={headerTitle} />}
-    >
+    <Screen gradient="sky" header={<StackHeader title={headerTitle} />}>
       {!isOnline && (
         <Banner
           icon="offline"

@@ -42,7 +42,7 @@ export function DayView({ days: [{ dayKey, totalMl }] }) {
             {formatVolume(totalMl)}
           </Text>
           <Text color="textMuted" maxScale={1.4}>
-            {formatGoalPercentage(totalMl)}
+            {`· ${formatGoalPercentage(totalMl)}`}
           </Text>
         </View>
         {dayKey <= todayKey && (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { Icon } from '../../../components/Icon';
+import { CheckMark } from '../../../components/CheckMark';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAppState } from '../../../context/StoreContext';
@@ -84,7 +84,7 @@ function CalendarDay({ marking: day, date, onPress }) {
         >
           {getDayOfMonth(day.dayKey)}
         </Text>
-        {day.goalMet && <Icon name="check" size={9} color="onAccent" />}
+        {day.goalMet && <CheckMark size={9} color="onAccent" />}
       </View>
     </Touchable>
   );

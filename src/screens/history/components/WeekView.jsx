@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Line, Path, Rect } from 'react-native-svg';
+import Svg, { Line, Rect } from 'react-native-svg';
+import { CheckMark } from '../../../components/CheckMark';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAppState } from '../../../context/StoreContext';
@@ -39,19 +40,14 @@ function Bar({ day, width, heightPerMl }) {
           width={width}
           height={height + BAR_RADIUS}
           rx={Math.min(BAR_RADIUS, height / 2)}
-          fill={day.goalMet ? palette.accent : palette.partialDay}
+          fill={day.goalMet ? palette.accent : palette.partialBar}
         />
-        {day.goalMet && (
-          <Path
-            d={`M${width / 2 - 6} ${CHART_HEIGHT - 15}l4 4l8 -9`}
-            fill="none"
-            stroke={palette.onAccent}
-            strokeWidth={2.2}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        )}
       </Svg>
+      {day.goalMet && (
+        <View className="absolute inset-x-0 bottom-2 items-center">
+          <CheckMark size={14} color="onAccent" />
+        </View>
+      )}
     </Animated.View>
   );
 }

@@ -6,6 +6,7 @@ import {
   fitBottleHeight,
   getBottleGeometry,
 } from '../../../components/bottle/geometry';
+import { Divider } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useAppState } from '../../../context/StoreContext';
 import { usePalette } from '../../../context/ThemeContext';
@@ -13,53 +14,53 @@ import { getActiveLabels } from '../../../domain/labels';
 import { getMarkHeight, spreadPositions } from '../../../domain/marks';
 import { GOAL_ML } from '../../../domain/volumes';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useMeasuredSize } from '../../../hooks/useLayout';
+import { useMeasuredSize, useWindowLayout } from '../../../hooks/useLayout';
 import {
   formatGoalPercentage,
   formatLength,
 } from '../../../localization/formatters';
 
 const MAX_BOTTLE_HEIGHT = 448;
-const CAPTION = { width: 108, height: 38, leaderWidth: 22 };
+const CAPTION = { width: 126, height: 37, leaderWidth: 14 };
 const TIME = { width: 84, height: 24 };
-const TICK_WIDTH = 10;
+const TICK = { inset: 5, width: 10 };
 
-/** Returns each label's true level, and where its time and caption are drawn. */
-function layOutMarks(labels, geometry, diagramHeight) {
-  const top = (diagramHeight - geometry.height) / 2;
-  const getY = remainingMl => top + geometry.getLevelY(remainingMl);
-  const levels = labels.map(label => getY(label.targetRemainingMl));
+/** Returns each label's true level, and where its time is drawn. */
+function layOutMarks(labels, { getLevelY }) {
+  const levels = labels.map(label => getLevelY(label.targetRemainingMl));
   const timeYs = spreadPositions(levels, {
     minGap: TIME.height,
-    min: getY(GOAL_ML),
-    max: getY(0) - TIME.height / 2,
-  });
-  const captionYs = spreadPositions(levels, {
-    minGap: CAPTION.height,
-    min: CAPTION.height / 2,
-    max: diagramHeight - CAPTION.height / 2,
+    min: getLevelY(GOAL_ML),
+    max: getLevelY(0) - TIME.height / 2,
   });
   return labels.map((label, index) => ({
     label,
     levelY: levels[index],
     timeY: timeYs[index],
-    captionY: captionYs[index],
   }));
 }
 
-/** The line runs from the left edge through the time to the caption. */
-function createMarkPath({ levelY, timeY, captionY }, width) {
-  const timeLeft = (width - TIME.width) / 2;
+function hasRoomForCaptions(marks) {
+  return marks
+    .slice(1)
+    .every(
+      (mark, index) => mark.levelY - marks[index].levelY >= CAPTION.height,
+    );
+}
+
+/** The line starts at the true level on each side, and bends towards the time. */
+function createMarkPath({ levelY, timeY }, bottleWidth, endX) {
+  const timeLeft = (bottleWidth - TIME.width) / 2;
+  const tickEnd = TICK.inset + TICK.width;
   return [
-    `M5 ${levelY}h${TICK_WIDTH}L${timeLeft} ${timeY}`,
-    `M${timeLeft + TIME.width} ${timeY}L${width - 5 - TICK_WIDTH} ${levelY}H${width}`,
-    `L${width + CAPTION.leaderWidth - 6} ${captionY}`,
+    `M${TICK.inset} ${levelY}H${tickEnd}L${timeLeft} ${timeY}`,
+    `M${timeLeft + TIME.width} ${timeY}L${bottleWidth - tickEnd} ${levelY}H${endX}`,
   ].join('');
 }
 
-function MarkTexts({ mark: { label, timeY, captionY }, bottleWidth }) {
+function MarkCaption({ label, maxScale, ...viewProps }) {
   const { t } = useTranslation();
-  const { formatVolume, formatTime } = useFormatters();
+  const { formatVolume } = useFormatters();
   const { waterHeightMm, lengthUnit } = useAppState(state => state.preferences);
   const remainingMl = label.targetRemainingMl;
   const heights = [
@@ -68,74 +69,106 @@ function MarkTexts({ mark: { label, timeY, captionY }, bottleWidth }) {
       formatLength(getMarkHeight(remainingMl, waterHeightMm), lengthUnit),
   ];
   return (
-    <>
-      <Text
-        variant="heading"
-        maxScale={1}
-        className="absolute left-0 text-center"
-        style={{ top: timeY - TIME.height / 2, width: bottleWidth }}
-      >
-        {formatTime(label.time)}
+    <View {...viewProps}>
+      <Text weight="bold" maxScale={maxScale}>
+        {t('labels.volumeLeft', { volume: formatVolume(remainingMl) })}
       </Text>
-      <View
-        accessible
-        className="absolute"
-        style={{
-          top: captionY - CAPTION.height / 2,
-          left: bottleWidth + CAPTION.leaderWidth,
-        }}
-      >
-        <Text weight="bold" maxScale={1} numberOfLines={1}>
-          {t('labels.volumeLeft', { volume: formatVolume(remainingMl) })}
-        </Text>
-        <Text variant="micro" color="textMuted" maxScale={1} numberOfLines={1}>
-          {heights.filter(Boolean).join(' · ')}
-        </Text>
-      </View>
-    </>
+      <Text variant="micro" color="textMuted" maxScale={maxScale}>
+        {heights.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
   );
 }
 
-/** The empty bottle with every active label's mark, time and height. */
-export function MarkDiagram() {
+function MarkedBottle({ geometry, marks, hasCaptions }) {
   const palette = usePalette();
-  const labels = getActiveLabels(useAppState(state => state.labels));
-  const [size, handleLayout] = useMeasuredSize();
-  const sideWidth = CAPTION.leaderWidth + CAPTION.width;
-  const geometry = getBottleGeometry(
-    fitBottleHeight(size.width - sideWidth, MAX_BOTTLE_HEIGHT),
+  const { formatTime } = useFormatters();
+  const { width, height } = geometry;
+  const endX = hasCaptions ? width + CAPTION.leaderWidth : width - TICK.inset;
+  return (
+    <View
+      aria-hidden={!hasCaptions}
+      className="self-center"
+      style={{ width: width + (hasCaptions ? CAPTION.width : 0) }}
+    >
+      <Bottle height={height} remainingMl={0} />
+      <View className="absolute inset-0">
+        <Svg width={endX + 1} height={height}>
+          <Path
+            d={marks.map(mark => createMarkPath(mark, width, endX)).join('')}
+            fill="none"
+            stroke={palette.accent}
+            strokeWidth={1.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </View>
+      {marks.map(({ label, timeY }) => (
+        <View
+          key={label.id}
+          accessible
+          className="absolute inset-x-0 flex-row items-center gap-5"
+          style={{ top: timeY - CAPTION.height / 2, height: CAPTION.height }}
+        >
+          <Text
+            variant="heading"
+            maxScale={1}
+            className="text-center"
+            style={{ width }}
+          >
+            {formatTime(label.time)}
+          </Text>
+          {hasCaptions && <MarkCaption label={label} maxScale={1} />}
+        </View>
+      ))}
+    </View>
   );
-  const height = Math.max(geometry.height, labels.length * CAPTION.height);
-  const marks = layOutMarks(labels, geometry, height);
+}
+
+function MarkRow({ label }) {
+  const { formatTime } = useFormatters();
+  return (
+    <View accessible>
+      <Divider />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-2">
+        <Text variant="heading" maxScale={1.5}>
+          {formatTime(label.time)}
+        </Text>
+        <MarkCaption label={label} maxScale={1.5} className="grow items-end" />
+      </View>
+    </View>
+  );
+}
+
+/**
+ * The empty bottle with every active label's mark. Volumes and heights stand
+ * beside the marks where they fit, and otherwise in a list below.
+ */
+export function MarkDiagram() {
+  const labels = getActiveLabels(useAppState(state => state.labels));
+  const { hasLargeText } = useWindowLayout();
+  const [{ width }, handleLayout] = useMeasuredSize();
+  const fitGeometry = maxWidth =>
+    getBottleGeometry(fitBottleHeight(maxWidth, MAX_BOTTLE_HEIGHT));
+  const narrowGeometry = fitGeometry(width - CAPTION.width);
+  const hasCaptions =
+    !hasLargeText && hasRoomForCaptions(layOutMarks(labels, narrowGeometry));
+  const geometry = hasCaptions ? narrowGeometry : fitGeometry(width);
 
   return (
-    <View onLayout={handleLayout} className="items-center" style={{ height }}>
-      {size.width > 0 && (
-        <View
-          className="justify-center"
-          style={{ width: geometry.width + sideWidth, height }}
-        >
-          <Bottle height={geometry.height} remainingMl={0} />
-          <View className="absolute inset-0">
-            <Svg width={geometry.width + CAPTION.leaderWidth} height={height}>
-              <Path
-                d={marks
-                  .map(mark => createMarkPath(mark, geometry.width))
-                  .join('')}
-                fill="none"
-                stroke={palette.accent}
-                strokeWidth={1.5}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            </Svg>
-          </View>
-          {marks.map(mark => (
-            <MarkTexts
-              key={mark.label.id}
-              mark={mark}
-              bottleWidth={geometry.width}
-            />
+    <View onLayout={handleLayout} className="gap-3">
+      {width > 0 && (
+        <MarkedBottle
+          geometry={geometry}
+          marks={layOutMarks(labels, geometry)}
+          hasCaptions={hasCaptions}
+        />
+      )}
+      {width > 0 && !hasCaptions && (
+        <View className="-mb-2">
+          {labels.map(label => (
+            <MarkRow key={label.id} label={label} />
           ))}
         </View>
       )}

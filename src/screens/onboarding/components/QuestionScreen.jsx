@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StackHeader } from '../../../components/Headers';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { SKY_GRADIENT, Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useWindowLayout } from '../../../hooks/useLayout';
 
@@ -33,7 +33,7 @@ export function QuestionScreen({
     </StackHeader>
   );
   return (
-    <Screen gradient={SKY_GRADIENT} header={header} footer={footer}>
+    <Screen gradient="sky" header={header} footer={footer}>
       <View className={isShort ? 'gap-1' : 'gap-2 pb-3 pt-5'}>
         <Text variant={isShort ? 'subtitle' : 'hero'} isHeading>
           {title}

@@ -27,7 +27,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useWindowLayout } from '../../../hooks/useLayout';
 import { useActionRunner } from '../../../hooks/useTask';
 
-function StatusLayout({ icon, tone, caption, title, children }) {
+function StatusLayout({ icon, tone, caption, title, isTitleFirst, children }) {
   const { isNarrow, hasLargeText } = useWindowLayout();
   return (
     <Card
@@ -36,7 +36,10 @@ function StatusLayout({ icon, tone, caption, title, children }) {
     >
       {!isNarrow && !hasLargeText && <IconTile name={icon} tone={tone} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
-        <View accessible className="shrink">
+        <View
+          accessible
+          className={`shrink ${isTitleFirst ? 'flex-col-reverse' : ''}`}
+        >
           <Text variant="caption" color="textMuted" maxScale={1.5}>
             {caption}
           </Text>
@@ -64,6 +67,7 @@ function GoalMetCard({ totalMl }) {
         { count },
       )}
       title={t('today.goal.title')}
+      isTitleFirst
     >
       {excessMl > 0 && (
         <Chip

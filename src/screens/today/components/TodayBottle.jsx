@@ -14,7 +14,7 @@ import {
   fitBottleHeight,
   getBottleGeometry,
 } from '../../../components/bottle/geometry';
-import { Icon } from '../../../components/Icon';
+import { CheckMark } from '../../../components/CheckMark';
 import { PopIn } from '../../../components/PopIn';
 import { Text } from '../../../components/Text';
 import { useAppState } from '../../../context/StoreContext';
@@ -82,7 +82,7 @@ function GoalBadge({ geometry }) {
           style={{ width: size, height: size, padding: size * 0.14 }}
         >
           <View className="flex-1 items-center justify-center rounded-full bg-reward">
-            <Icon name="check" size={size * 0.4} color="onReward" />
+            <CheckMark size={size * 0.4} color="onReward" />
           </View>
         </View>
       </PopIn>
