@@ -17,6 +17,7 @@ function renderWithStorage(keyValueStore) {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
 });

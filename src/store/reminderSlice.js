@@ -1,15 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { createTaskQueue } from '../scheduling/createTaskQueue';
 
 /** @param {import('./createAppStore').SliceContext} context */
 export function createReminderSlice({ set, get, services }) {
   const { reminders } = services;
-  let lastTask = Promise.resolve();
-
-  /** Starts `task` after every earlier one has settled, and returns its result. */
-  function runReminderTask(task) {
-    lastTask = lastTask.then(task, task);
-    return lastTask;
-  }
+  const runReminderTask = createTaskQueue();
 
   async function refreshReminderPermission() {
     const reminderPermission = await reminders.getPermissionStatus();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+// By its own path, because the index adds 0.4 MB of agenda and timeline code.
+import Calendar from 'react-native-calendars/src/calendar';
 import { CheckMark } from '../../../components/CheckMark';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';

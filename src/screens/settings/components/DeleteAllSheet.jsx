@@ -10,7 +10,9 @@ export function DeleteAllSheet({ onClose }) {
   const { t } = useTranslation();
   const { deleteAllData } = useActions();
   const isSignedIn = useAppState(state => state.account !== null);
-  const isOnline = useAppState(state => state.isOnline);
+  const cannotSync = useAppState(state =>
+    ['offline', 'paused'].includes(state.syncStatus),
+  );
   const [fraction, setFraction] = useState(null);
 
   async function deleteData() {
@@ -30,7 +32,7 @@ export function DeleteAllSheet({ onClose }) {
       onSubmit={deleteData}
       onClose={onClose}
     >
-      {isSignedIn && !isOnline && (
+      {cannotSync && (
         <Banner
           icon="offline"
           title={t('settings.deleteAll.offlineTitle')}
