@@ -72,7 +72,7 @@ const PRINT = [LABELS, 'Print sheet'];
 const IMPORT = [SETTINGS, 'Import CSV'];
 const SIGN_IN = [
   SETTINGS,
-  'Sign in',
+  /^Sign in/,
   createTypingStep('E-mail', 'sam@example.com'),
 ];
 const NEW_PASSWORD = [SETTINGS, 'Set or reset password'];
@@ -232,7 +232,7 @@ const STATE_ROWS = [
     skipOneMinute,
     createTypingStep('New password', 'a long enough one'),
     'Send me a code',
-    enterLastCode,
+    createTypingStep('6-digit code', '482'),
   ],
   ['sign-in', 'signed-out', ...SIGN_IN],
   [

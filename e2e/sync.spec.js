@@ -20,7 +20,7 @@ async function setAirplaneMode(page, isOn) {
 async function signIn(page, email, messageIndex) {
   await openApp(page, { scenario: 'empty' });
   await openTab(page, 'Settings');
-  await pressButton(page, 'Sign in');
+  await pressButton(page, /^Sign in/);
   await fillField(page, 'E-mail', email);
   await expect(async () => {
     await pressButton(page, 'Send me a code');

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../src/App';
 import { registerReminderEvents } from '../src/reminders/registerReminderEvents';
+import { TAB_ROLE } from '../src/stacks/TabBar';
 import { createTestRuntime } from './createTestServices';
 
 const SHEET_EXIT_MS = 250;
@@ -88,7 +89,8 @@ async function pressControl(role, name) {
 }
 
 export const pressButton = name => pressControl('button', name);
-export const openTab = name => pressControl('tab', name);
+export const openTab = name => pressControl(TAB_ROLE, name);
+export const getTab = name => screen.getByRole(TAB_ROLE, { name });
 export const selectOption = name => pressControl('radio', name);
 export const pressSwitch = name => pressControl('switch', name);
 

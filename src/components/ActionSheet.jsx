@@ -18,10 +18,13 @@ export function ActionSheet({
   ...sheetProps
 }) {
   const sheetRef = useRef(null);
+  // The button is still mounted during the exit animation.
+  const hasSucceededRef = useRef(false);
   const { runTask, isBusy, errorMessage } = useTask(errorKey);
 
   async function submitAndDismiss() {
-    if ((await onSubmit()) !== false) {
+    if (!hasSucceededRef.current && (await onSubmit()) !== false) {
+      hasSucceededRef.current = true;
       sheetRef.current?.dismiss();
     }
   }

@@ -15,30 +15,30 @@ export function Banner({
   onAction,
 }) {
   const { background, foreground } = TONES[tone];
-  const { isNarrow, hasLargeText } = useWindowLayout();
-  const isStacked = isNarrow || hasLargeText;
+  const { prefersStacking } = useWindowLayout();
+
   return (
     <View
-      className={`rounded-card py-3 pl-4 pr-3 ${isStacked ? 'gap-1' : 'flex-row items-center gap-2'}`}
+      className={`rounded-card py-3 pl-4 pr-3 ${prefersStacking ? 'gap-1' : 'flex-row items-center gap-2'}`}
       style={{ backgroundColor: usePalette()[background] }}
     >
       <View
-        className={`flex-row items-center gap-3 ${isStacked ? '' : 'flex-1'}`}
+        className={`flex-row items-center gap-3 ${prefersStacking ? '' : 'flex-1'}`}
       >
         <Icon name={icon} size={20} color={foreground} />
         <View className="flex-1">
-          <Text weight="bold" color={foreground}>
+          <Text weight="bold" color={foreground} maxScale={1.6}>
             {title}
           </Text>
           {message && (
-            <Text variant="caption" color={foreground}>
+            <Text variant="caption" color={foreground} maxScale={1.6}>
               {message}
             </Text>
           )}
         </View>
       </View>
       {actionLabel && (
-        <View className={isStacked ? 'items-start pl-8' : ''}>
+        <View className={prefersStacking ? 'items-start pl-8' : ''}>
           <ChipButton text={actionLabel} tone="surface" onPress={onAction} />
         </View>
       )}

@@ -6,14 +6,14 @@ import { Text } from './Text';
 export function EmptyState({
   icon,
   tone,
-  illustration = <IconTile name={icon} tone={tone} size={84} isRound />,
+  illustration = icon && <IconTile name={icon} tone={tone} size={84} isRound />,
   title,
   message,
   children,
 }) {
   return (
     <View className="items-center gap-2 px-2 py-3">
-      <View className="mb-3">{illustration}</View>
+      {illustration && <View className="mb-3">{illustration}</View>}
       <Text variant="subtitle" isHeading className="text-center">
         {title}
       </Text>

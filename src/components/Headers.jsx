@@ -7,7 +7,7 @@ import { Text } from './Text';
 /** The large title of a tab. `children` sit at its right. */
 export function TabHeader({ title, subtitle, children }) {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
       <View className="shrink">
         <Text variant="title" isHeading>
           {title}

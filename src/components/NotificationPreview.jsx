@@ -3,17 +3,15 @@ import { IconTile } from './Icon';
 import { Text } from './Text';
 
 /** How a reminder looks in the notification centre. */
-export function NotificationPreview({ title, body, maxScale }) {
+export function NotificationPreview({ title, body }) {
   return (
     <View accessible className="flex-row gap-3">
       <IconTile name="bottle" tone="solid" size={36} />
       <View className="flex-1">
-        <Text variant="caption" weight="bold" maxScale={maxScale}>
+        <Text variant="caption" weight="bold">
           {title}
         </Text>
-        <Text variant="caption" maxScale={maxScale}>
-          {body}
-        </Text>
+        <Text variant="caption">{body}</Text>
       </View>
     </View>
   );

@@ -33,6 +33,7 @@ export function Screen({
           <View className={`${COLUMN_CLASSES} pb-2 pt-1`}>{header}</View>
         )}
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           showsVerticalScrollIndicator={false}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -33,8 +34,8 @@ const DISMISS_VELOCITY = 900;
 
 /**
  * A bottom sheet that is open while mounted. `ref.current.dismiss()`, a drag,
- * the scrim and Android's back button slide it out and then call `onClose`.
- * None of the user's ways out works while `isLocked`.
+ * the scrim, Android's back button and a change of screen slide it out and then
+ * call `onClose`. Only `dismiss()` has an effect while `isLocked`.
  */
 export function Sheet({
   ref,
@@ -47,10 +48,14 @@ export function Sheet({
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const { topInset, bottomInset } = useWindowLayout();
-  const [isDismissing, setIsDismissing] = useState(false);
+  const isFocused = useIsFocused();
+  const [isDismissalRequested, setIsDismissalRequested] = useState(false);
+  const isDismissing = isDismissalRequested || (!isFocused && !isLocked);
   const offset = useSharedValue(windowHeight);
 
-  useImperativeHandle(ref, () => ({ dismiss: () => setIsDismissing(true) }));
+  useImperativeHandle(ref, () => ({
+    dismiss: () => setIsDismissalRequested(true),
+  }));
 
   useEffect(() => {
     offset.value = isDismissing
@@ -67,7 +72,7 @@ export function Sheet({
 
   function requestDismissal() {
     if (!isLocked) {
-      setIsDismissing(true);
+      setIsDismissalRequested(true);
     }
   }
 
@@ -77,7 +82,7 @@ export function Sheet({
     .onUpdate(event => offset.set(Math.max(event.translationY, 0)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
-        scheduleOnRN(setIsDismissing, true);
+        scheduleOnRN(setIsDismissalRequested, true);
       } else {
         offset.set(withSpring(0, SPRING));
       }
@@ -97,9 +102,7 @@ export function Sheet({
       aria-label={title}
       onRequestClose={requestDismissal}
     >
-      <GestureHandlerRootView
-        style={{ flex: 1, pointerEvents: isDismissing ? 'none' : 'auto' }}
-      >
+      <GestureHandlerRootView>
         <ThemeScope>
           <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
             <Pressable
@@ -143,9 +146,9 @@ export function Sheet({
                   keyboardShouldPersistTaps="handled"
                   alwaysBounceVertical={false}
                 >
-                  <View className="gap-3 px-5 pb-4 pt-2">{children}</View>
+                  <View className="gap-3 px-5 py-2">{children}</View>
                 </ScrollView>
-                {footer && <View className="gap-2 px-5">{footer}</View>}
+                {footer && <View className="gap-2 px-5 pt-2">{footer}</View>}
               </View>
             </Animated.View>
           </KeyboardAvoidingView>

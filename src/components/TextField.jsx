@@ -5,6 +5,13 @@ import { useTheme } from '../context/ThemeContext';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
 
+export function getBorderClass(hasError, isFocused) {
+  if (hasError) {
+    return 'border-danger';
+  }
+  return isFocused ? 'border-accent' : 'border-border';
+}
+
 /** A themed input without a frame; its owner draws the focus state. */
 export function TextInput({ label, weight = 'medium', style, ...inputProps }) {
   const { name, palette } = useTheme();
@@ -37,7 +44,7 @@ export function TextField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
-  const restingBorder = isFocused ? 'border-accent' : 'border-border';
+
   return (
     <View className="gap-1.5">
       <Text
@@ -49,7 +56,7 @@ export function TextField({
         {label}
       </Text>
       <View
-        className={`flex-row items-center rounded-2xl border-2 bg-surface pl-4 pr-1 ${errorMessage ? 'border-danger' : restingBorder}`}
+        className={`flex-row items-center rounded-2xl border-2 bg-surface pl-4 pr-1 ${getBorderClass(errorMessage, isFocused)}`}
       >
         <TextInput
           label={label}

@@ -23,10 +23,10 @@ export function Touchable({
   children,
   ...pressableProps
 }) {
-  const pressure = useSharedValue(0);
+  const pressProgress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: 1 - pressure.value * (1 - PRESSED_OPACITY),
-    transform: [{ scale: 1 - pressure.value * (1 - PRESSED_SCALE) }],
+    opacity: 1 - pressProgress.value * (1 - PRESSED_OPACITY),
+    transform: [{ scale: 1 - pressProgress.value * (1 - PRESSED_SCALE) }],
   }));
 
   return (
@@ -34,12 +34,13 @@ export function Touchable({
       accessibilityRole={role}
       aria-label={label}
       className={`min-h-11 justify-center ${layoutClassName}`}
-      onPressIn={() => pressure.set(withTiming(1, TIMING))}
-      onPressOut={() => pressure.set(withTiming(0, TIMING))}
+      onPressIn={() => pressProgress.set(withTiming(1, TIMING))}
+      onPressOut={() => pressProgress.set(withTiming(0, TIMING))}
       {...pressableProps}
     >
       <Animated.View style={animatedStyle}>
-        <View className={className} style={style}>
+        {/* Android loses a flattened view's radius when it gains a background. */}
+        <View collapsable={false} className={className} style={style}>
           {children}
         </View>
       </Animated.View>

@@ -9,7 +9,7 @@ const themeIndependentColors = {
   celebrationTop: '#0E7490',
   celebrationBottom: '#083344',
   onCelebration: '#FFFFFF',
-  celebrationVeil: '#FFFFFF1F',
+  celebrationOverlay: '#FFFFFF1F',
   bubble: '#FFFFFF',
 };
 

@@ -43,7 +43,7 @@ export function getNewTakenAt({ dayKey, time }, timeZone) {
 }
 
 /** Returns the `takenAt` of an edited entry, in its recorded offset. */
-export function getEditedTakenAt(entry, { dayKey, time }) {
+function getEditedTakenAt(entry, { dayKey, time }) {
   const isUnchanged =
     dayKey === entry.dayKey && time === getTimeOfDay(entry.takenAt);
   return isUnchanged

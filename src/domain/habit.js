@@ -93,3 +93,14 @@ export function calculateHabitProgress(months, todayKey) {
     countStreakEndingOn(todayNumber - 1, months);
   return { habitDayCount, currentStreak, longestStreak };
 }
+
+/** Returns the `celebrationStatus` after the user has changed a drink. */
+export function getCelebrationStatus(status, previousCount, habitDayCount) {
+  if (status === 'shown') {
+    return status;
+  }
+  if (habitDayCount < HABIT_DAY_GOAL) {
+    return 'unearned';
+  }
+  return previousCount < HABIT_DAY_GOAL ? 'due' : status;
+}

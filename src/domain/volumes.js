@@ -13,17 +13,19 @@ const STEP_BY_UNIT = { ml: 10, oz: 0.5 };
 // Three digits after the separator are refused: "1,000" may mean one thousand.
 const DECIMAL_PATTERN = /^(\d+[.,]?\d{0,2}|[.,]\d{1,2})$/;
 
-/** Returns whole millilitres, or ounces rounded to one decimal. */
+/** Returns whole millilitres, or ounces to one decimal. Only 0 ml reads as 0 oz. */
 export function convertFromMl(amountMl, unit) {
-  return unit === 'oz'
-    ? Math.round((amountMl / ML_PER_OZ) * 10) / 10
-    : Math.round(amountMl);
+  if (unit === 'ml' || amountMl === 0) {
+    return Math.round(amountMl);
+  }
+  const roundedOz = Math.round((amountMl / ML_PER_OZ) * 10) / 10;
+  return Math.max(roundedOz, MIN_DISPLAYED_OZ);
 }
 
 /** Returns the limits of an amount as they are displayed in `unit`. */
 export function getAmountLimits(minMl, unit) {
   return {
-    min: Math.max(convertFromMl(minMl, unit), MIN_DISPLAYED_OZ),
+    min: convertFromMl(minMl, unit),
     max: convertFromMl(MAX_AMOUNT_ML, unit),
   };
 }

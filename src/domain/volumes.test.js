@@ -9,6 +9,7 @@ import {
 } from './volumes';
 
 test.each([
+  [1, 0.1],
   [1000, 33.8],
   [250, 8.5],
   [500, 16.9],
@@ -79,7 +80,7 @@ describe('parseAmount', () => {
     },
   );
 
-  test('0 oz is refused although the 1 ml limit rounds to it', () => {
+  test('0 oz is below the 1 ml limit', () => {
     expect(parseAmount('0', 'oz', 1)).toBeNull();
   });
 });

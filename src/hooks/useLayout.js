@@ -18,7 +18,9 @@ export function useWindowLayout() {
     isShort: height < SHORT_WINDOW_HEIGHT,
     isNarrow: width < NARROW_WINDOW_WIDTH,
     hasLargeText: fontScale > LARGE_FONT_SCALE,
-    fontScale,
+    // True when a row's parts do not fit side by side.
+    prefersStacking:
+      width < NARROW_WINDOW_WIDTH || fontScale > LARGE_FONT_SCALE,
   };
 }
 

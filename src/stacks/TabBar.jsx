@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { BackgroundFade } from '../components/Gradient';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -7,6 +7,9 @@ import { Touchable } from '../components/Touchable';
 import { TAB_BAR_HEIGHT } from '../constants/layout';
 import { usePalette } from '../context/ThemeContext';
 import { useWindowLayout } from '../hooks/useLayout';
+
+// VoiceOver has no trait for the tab role.
+export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 const TABS = {
   Today: { icon: 'drop', titleKey: 'today.title' },
@@ -38,7 +41,7 @@ export function TabBar({ state, navigation }) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               label={t(titleKey)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name)}

@@ -2,7 +2,7 @@ import { TABLES } from '../domain/records';
 import { UnreadableValueError } from './journaledStore';
 
 /**
- * A row and its place in the sync protocol, stored under one key.
+ * A row and its sync status, stored under one key.
  *
  * @typedef {object} StoredRecord
  * @property {import('../domain/records').Row} row
@@ -40,7 +40,7 @@ export function parseRecordKey(key) {
   };
 }
 
-/** Stores one record per key. Records are the truth; indexes derive from them. */
+/** Stores one record per key. Every index derives from the records. */
 export function createRecordStore(store) {
   function readStoredRecord(table, id) {
     const key = formatRecordKey(table, id);

@@ -3,7 +3,7 @@ import {
   editDrinkEntry,
   getNewTakenAt,
 } from '../domain/drinks';
-import { HABIT_DAY_GOAL } from '../domain/habit';
+import { getCelebrationStatus } from '../domain/habit';
 import { getLocalTimestamp } from '../domain/timestamps';
 import { readClockState } from './clockSlice';
 import { readDrinkState } from './storedState';
@@ -13,21 +13,24 @@ export function createDrinkSlice({ set, get, services, database }) {
   const { clock, createId, crashReporter } = services;
 
   // The drink is already stored, so a failure here must not fail the action.
-  function recordMilestone(previousCount) {
+  function updateCelebration(previousCount) {
     const { progress, preferences, updatePreferences } = get();
-    const isReached =
-      previousCount < HABIT_DAY_GOAL &&
-      progress.habitDayCount >= HABIT_DAY_GOAL;
-    if (isReached && preferences.celebrationStatus === 'unearned') {
+    const celebrationStatus = getCelebrationStatus(
+      preferences.celebrationStatus,
+      previousCount,
+      progress.habitDayCount,
+    );
+    if (celebrationStatus !== preferences.celebrationStatus) {
       try {
-        updatePreferences({ celebrationStatus: 'due' });
+        updatePreferences({ celebrationStatus });
       } catch (error) {
         crashReporter.reportError(error);
       }
     }
   }
 
-  function saveEntry(entry) {
+  function saveEntry(entry, { canEarnCelebration = true } = {}) {
+    const previousCount = get().progress.habitDayCount;
     database.saveRows([{ table: 'drinkEntries', row: entry }]);
     const clockState = readClockState(clock);
     set({
@@ -35,13 +38,9 @@ export function createDrinkSlice({ set, get, services, database }) {
       ...readDrinkState(database, clockState.todayKey),
       drinkRevision: get().drinkRevision + 1,
     });
-    return entry;
-  }
-
-  function saveLoggedEntry(entry) {
-    const previousCount = get().progress.habitDayCount;
-    saveEntry(entry);
-    recordMilestone(previousCount);
+    if (canEarnCelebration) {
+      updateCelebration(previousCount);
+    }
     return entry;
   }
 
@@ -68,14 +67,14 @@ export function createDrinkSlice({ set, get, services, database }) {
       const takenAt = localTime
         ? getNewTakenAt(localTime, clock.getTimeZone())
         : getLocalTimestamp(now, clock.getTimeZone());
-      return saveLoggedEntry(
+      return saveEntry(
         createDrinkEntry({ id, takenAt, amountMl, source }, now),
       );
     },
 
     editDrink(entry, changes) {
       const editedEntry = editDrinkEntry(entry, changes, clock.getNow());
-      return editedEntry === entry ? entry : saveLoggedEntry(editedEntry);
+      return editedEntry === entry ? entry : saveEntry(editedEntry);
     },
 
     deleteDrink(id) {
@@ -87,7 +86,7 @@ export function createDrinkSlice({ set, get, services, database }) {
 
     /** Takes the whole entry, because a sync may have purged its tombstone. */
     restoreDrink(entry) {
-      saveEntry({ ...entry, deleted: false });
+      saveEntry({ ...entry, deleted: false }, { canEarnCelebration: false });
     },
   };
 }

@@ -221,6 +221,15 @@ describe('the celebration', () => {
     expect(selectIsCelebrationDue(getState())).toBe(false);
   });
 
+  test('is not due when restored history passes 66 after an Undo', () => {
+    seedMetDays(65);
+    getState().deleteDrink(getState().logDrink({ amountMl: 2000 }).id);
+
+    seedMetDays(70);
+
+    expect(selectIsCelebrationDue(getState())).toBe(false);
+  });
+
   test('is not due a second time', () => {
     seedMetDays(65);
     getState().updatePreferences({ celebrationStatus: 'shown' });

@@ -10,7 +10,9 @@ import { validateSettings } from '../domain/settings';
 import { ValidationError } from '../domain/ValidationError';
 import { readPlanState } from './storedState';
 
-const toLabelRow = row => ({ table: 'timeLabels', row });
+const WHOLE_DAY = { dayStart: '00:00', dayEnd: '23:59' };
+
+const createLabelRow = row => ({ table: 'timeLabels', row });
 
 /**
  * The user's plan for the day: settings, labels and device preferences.
@@ -30,19 +32,29 @@ export function createPlanSlice({ set, get, services, database }) {
     return database
       .readLabels()
       .filter(label => label.id === id)
-      .map(label => toLabelRow({ ...label, ...patch }));
+      .map(label => createLabelRow({ ...label, ...patch }));
+  }
+
+  function validateLabel(draft, dayWindow) {
+    const errorCode = findLabelError(draft, get().labels, dayWindow);
+    if (errorCode) {
+      throw new ValidationError(
+        errorCode,
+        `A label cannot be saved at time ${draft.time}: ${errorCode}`,
+      );
+    }
   }
 
   function createSettingsRows(patch) {
     const settings = { ...get().settings, ...patch };
     validateSettings(settings);
-    const silencedLabels = database
+    const disabledLabelRows = database
       .readLabels()
       .filter(
         label => label.reminderOn && !isWithinWindow(label.time, settings),
       )
-      .map(label => toLabelRow({ ...label, reminderOn: false }));
-    return [{ table: 'settings', row: settings }, ...silencedLabels];
+      .map(label => createLabelRow({ ...label, reminderOn: false }));
+    return [{ table: 'settings', row: settings }, ...disabledLabelRows];
   }
 
   return {
@@ -63,13 +75,7 @@ export function createPlanSlice({ set, get, services, database }) {
     /** Creates a label or, with `editedId`, replaces that one. */
     saveLabel({ editedId, time, reminderOn, quoteStyle }) {
       const { labels, settings } = get();
-      const errorCode = findLabelError({ time, editedId }, labels, settings);
-      if (errorCode) {
-        throw new ValidationError(
-          errorCode,
-          `A label cannot be saved at time ${time}: ${errorCode}`,
-        );
-      }
+      validateLabel({ time, editedId }, settings);
       const label = createLabel(
         { time, reminderOn, quoteStyle },
         clock.getNow(),
@@ -79,7 +85,7 @@ export function createPlanSlice({ set, get, services, database }) {
       saveRows(
         isSameLabel
           ? patchLabel(editedId, { reminderOn, quoteStyle })
-          : [...patchLabel(editedId, { deleted: true }), toLabelRow(label)],
+          : [...patchLabel(editedId, { deleted: true }), createLabelRow(label)],
       );
     },
 
@@ -93,7 +99,11 @@ export function createPlanSlice({ set, get, services, database }) {
 
     /** Takes the whole label, because a sync may have purged its tombstone. */
     restoreLabel(label) {
-      saveRows([toLabelRow(createLabel(label, Date.parse(label.createdAt)))]);
+      // A flagged label is restored as it was, outside the day window.
+      validateLabel({ time: label.time }, WHOLE_DAY);
+      saveRows([
+        createLabelRow(createLabel(label, Date.parse(label.createdAt))),
+      ]);
     },
 
     addSuggestedLabels() {
@@ -108,7 +118,7 @@ export function createPlanSlice({ set, get, services, database }) {
             clock.getNow(),
           );
         });
-      saveRows(suggestedLabels.map(toLabelRow));
+      saveRows(suggestedLabels.map(createLabelRow));
     },
   };
 }

@@ -82,3 +82,14 @@ test('a day window shorter than an hour is refused', () => {
     expect.objectContaining({ code: 'windowTooShort' }),
   );
 });
+
+test('restoring a label does not overwrite one created at its time meanwhile', () => {
+  saveLabel({ time: '14:00' });
+  const [deletedLabel] = getState().labels;
+  getState().deleteLabel(deletedLabel.id);
+  saveLabel({ time: '14:00', quoteStyle: 'coach' });
+
+  expect(() => getState().restoreLabel(deletedLabel)).toThrow(
+    expect.objectContaining({ code: 'labelDuplicate' }),
+  );
+});

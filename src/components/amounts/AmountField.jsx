@@ -16,7 +16,7 @@ import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { InlineError } from '../InlineError';
 import { Text } from '../Text';
-import { TextInput } from '../TextField';
+import { TextInput, getBorderClass } from '../TextField';
 import { Touchable } from '../Touchable';
 import { AMOUNT_PRESETS, NOMINAL_GLASS } from './amountPresets';
 
@@ -101,7 +101,6 @@ export function AmountField({
     />
   );
 
-  const restingBorder = isFocused ? 'border-accent' : 'border-border';
   const isNominalGlass =
     presets.includes(NOMINAL_GLASS) && amountMl === NOMINAL_GLASS.amountMl;
   return (
@@ -113,7 +112,7 @@ export function AmountField({
           amountMl !== null && amountMl <= minMl,
         )}
         <View
-          className={`flex-row items-end gap-1 border-b-2 ${hasError ? 'border-danger' : restingBorder}`}
+          className={`flex-row items-end gap-1 border-b-2 ${getBorderClass(hasError, isFocused)}`}
         >
           <TextInput
             label={t('common.amount.label', { unit })}

@@ -57,13 +57,16 @@ export function DrinkSheet({ entry, initialTime = null, onClose }) {
       localTime: entry ? getLocalTime(entry.takenAt) : initialTime,
     },
   });
-  const amount = useController({
+  const amountInput = useController({
     control,
     name: 'amountMl',
     rules: { required: true },
   });
-  const when = useController({ control, name: 'localTime' });
-  const localTime = when.field.value ?? { dayKey: todayKey, time: timeOfDay };
+  const timeInput = useController({ control, name: 'localTime' });
+  const localTime = timeInput.field.value ?? {
+    dayKey: todayKey,
+    time: timeOfDay,
+  };
   const [{ totalMl }] = readDaySummaries([localTime.dayKey]);
 
   async function saveDrink() {
@@ -83,8 +86,10 @@ export function DrinkSheet({ entry, initialTime = null, onClose }) {
     setIsTimeExpanded(!isTimeExpanded);
   }
 
-  const addLabel = amount.field.value
-    ? t('today.sheet.addVolume', { volume: formatVolume(amount.field.value) })
+  const addLabel = amountInput.field.value
+    ? t('today.sheet.addVolume', {
+        volume: formatVolume(amountInput.field.value),
+      })
     : t('today.sheet.add');
   return (
     <ActionSheet
@@ -94,7 +99,7 @@ export function DrinkSheet({ entry, initialTime = null, onClose }) {
       onClose={onClose}
     >
       <AmountField
-        amountMl={amount.field.value}
+        amountMl={amountInput.field.value}
         unit={unit}
         minMl={entry ? MIN_ENTRY_ML : MIN_SERVING_ML}
         presets={listPresets(
@@ -102,8 +107,8 @@ export function DrinkSheet({ entry, initialTime = null, onClose }) {
           entry ? 0 : getRemainingMl(totalMl),
           servingMl,
         )}
-        isErrorForced={amount.fieldState.invalid}
-        onChange={amount.field.onChange}
+        isErrorForced={amountInput.fieldState.invalid}
+        onChange={amountInput.field.onChange}
       />
       <View className="rounded-2xl bg-surfaceMuted px-3.5">
         <ListRow
@@ -117,7 +122,7 @@ export function DrinkSheet({ entry, initialTime = null, onClose }) {
         <DateTimeWheel
           localTime={localTime}
           lastDayKey={entry?.dayKey > todayKey ? entry.dayKey : todayKey}
-          onChange={when.field.onChange}
+          onChange={timeInput.field.onChange}
         />
       )}
     </ActionSheet>

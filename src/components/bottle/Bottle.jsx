@@ -13,7 +13,7 @@ const HIGHLIGHT = 'M41 140v146M41 306v16';
  * The bottle, filled to `remainingMl`. `children` are drawn over it and may
  * extend past its sides.
  */
-export function Bottle({ height, remainingMl, isFlowing = false, children }) {
+export function Bottle({ height, remainingMl, isAnimating = false, children }) {
   const palette = usePalette();
   const geometry = getBottleGeometry(height);
   const svgProps = {
@@ -58,7 +58,7 @@ export function Bottle({ height, remainingMl, isFlowing = false, children }) {
       <Water
         geometry={geometry}
         remainingMl={remainingMl}
-        isFlowing={isFlowing}
+        isAnimating={isAnimating}
       />
       <View className="absolute inset-0">
         <Svg {...svgProps}>

@@ -59,6 +59,7 @@ function MarkCaption({ mark, left, centerY }) {
       style={{ left, top: centerY - CAPTION_HEIGHT / 2, width: CAPTION_WIDTH }}
     >
       <View
+        collapsable={false}
         className={`flex-row items-center gap-1.5 rounded-full ${isNext ? 'bg-accent px-2.5' : 'pl-1'}`}
         style={{ height: CAPTION_HEIGHT }}
       >

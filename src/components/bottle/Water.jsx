@@ -17,8 +17,8 @@ import { Gradient } from '../Gradient';
 // Only view transforms are animated, so no SVG is redrawn during motion.
 
 const LEVEL_SPRING = { duration: 700, dampingRatio: 0.7 };
-const DRIFT_TIMING = { duration: 7000, easing: Easing.linear };
-const SLOSH_TIMING = { duration: 1400, easing: Easing.out(Easing.quad) };
+const WAVE_TIMING = { duration: 7000, easing: Easing.linear };
+const TILT_TIMING = { duration: 1400, easing: Easing.out(Easing.quad) };
 const MAX_TILT_DEGREES = 5;
 
 // Three wavelengths, so that a shift by one still covers the bottle when tilted.
@@ -35,9 +35,9 @@ const BUBBLES = [
 ];
 
 function Wave({ width, scale, phase, direction, opacity, motion }) {
-  const { drift } = motion;
+  const { waveProgress } = motion;
   const style = useAnimatedStyle(() => {
-    const shift = (1 + phase + direction * drift.value) % 1;
+    const shift = (1 + phase + direction * waveProgress.value) % 1;
     return { transform: [{ translateX: -width * (0.5 + shift) }] };
   });
   return (
@@ -55,11 +55,11 @@ function Wave({ width, scale, phase, direction, opacity, motion }) {
 }
 
 function Bubble({ bubble, width, geometry, motion }) {
-  const { level, slosh } = motion;
+  const { level, tiltProgress } = motion;
   const { waterHeight, scale } = geometry;
   const { rise } = bubble;
   const style = useAnimatedStyle(() => {
-    const fraction = (rise + slosh.value) % 1;
+    const fraction = (rise + tiltProgress.value) % 1;
     return {
       opacity: Math.min(level.value * 4, (1 - fraction) * 2, 0.45),
       transform: [{ translateY: -fraction * level.value * waterHeight }],
@@ -76,46 +76,47 @@ function Bubble({ bubble, width, geometry, motion }) {
   );
 }
 
-function useWaterMotion(remainingMl, isFlowing) {
+function useWaterMotion(remainingMl, isAnimating) {
   const level = useSharedValue(remainingMl / GOAL_ML);
-  const drift = useSharedValue(0);
-  const slosh = useSharedValue(0);
+  const waveProgress = useSharedValue(0);
+  const tiltProgress = useSharedValue(0);
   const previousMlRef = useRef(remainingMl);
 
   useEffect(() => {
     if (remainingMl !== previousMlRef.current) {
       previousMlRef.current = remainingMl;
       level.value = withSpring(remainingMl / GOAL_ML, LEVEL_SPRING);
-      slosh.value = 0;
-      slosh.value = withTiming(1, SLOSH_TIMING);
+      tiltProgress.value = 0;
+      tiltProgress.value = withTiming(1, TILT_TIMING);
     }
-  }, [level, remainingMl, slosh]);
+  }, [level, remainingMl, tiltProgress]);
 
   useEffect(() => {
-    if (isFlowing) {
-      drift.value = 0;
-      drift.value = withRepeat(withTiming(1, DRIFT_TIMING), -1);
+    if (isAnimating) {
+      waveProgress.value = 0;
+      waveProgress.value = withRepeat(withTiming(1, WAVE_TIMING), -1);
     }
-    return () => cancelAnimation(drift);
-  }, [drift, isFlowing]);
+    return () => cancelAnimation(waveProgress);
+  }, [waveProgress, isAnimating]);
 
-  return { level, drift, slosh };
+  return { level, waveProgress, tiltProgress };
 }
 
-export function Water({ geometry, remainingMl, isFlowing }) {
+export function Water({ geometry, remainingMl, isAnimating }) {
   const { scale, waterHeight, waterInset } = geometry;
   // Whole points, so that the waves and the body end on the same pixel.
   const width = Math.round(geometry.width - 2 * waterInset);
-  const headroom = 2 * WAVE_MIDLINE * scale;
-  const motion = useWaterMotion(remainingMl, isFlowing);
-  const { level, slosh } = motion;
+  const topPadding = 2 * WAVE_MIDLINE * scale;
+  const motion = useWaterMotion(remainingMl, isAnimating);
+  const { level, tiltProgress } = motion;
 
   const surfaceStyle = useAnimatedStyle(() => {
-    const tilt = Math.sin(slosh.value * Math.PI * 4) * (1 - slosh.value);
+    const tilt =
+      Math.sin(tiltProgress.value * Math.PI * 4) * (1 - tiltProgress.value);
     return {
       opacity: Math.min(Math.max(level.value * 200, 0), 1),
       transform: [
-        { translateY: headroom + (1 - level.value) * waterHeight },
+        { translateY: topPadding + (1 - level.value) * waterHeight },
         { rotate: `${(tilt * MAX_TILT_DEGREES).toFixed(2)}deg` },
       ],
     };
@@ -140,9 +141,9 @@ export function Water({ geometry, remainingMl, isFlowing }) {
       className="absolute overflow-hidden"
       style={{
         left: Math.round(waterInset),
-        top: geometry.getLevelY(GOAL_ML) - headroom,
+        top: geometry.getLevelY(GOAL_ML) - topPadding,
         width,
-        height: waterHeight + headroom,
+        height: waterHeight + topPadding,
         borderBottomLeftRadius: 29 * scale,
         borderBottomRightRadius: 29 * scale,
       }}

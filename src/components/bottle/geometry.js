@@ -2,9 +2,9 @@ import { getMarkHeight } from '../../domain/marks';
 
 // The bottle's drawing, in the units of its view box.
 export const VIEW_BOX = { x: 16, width: 168, height: 428 };
-export const FULL_LEVEL_Y = 110;
-export const EMPTY_LEVEL_Y = 410;
-export const WATER_INSET = 10;
+const FULL_LEVEL_Y = 110;
+const EMPTY_LEVEL_Y = 410;
+const WATER_INSET = 10;
 
 /** Returns the sizes, in points, of a bottle that is `height` points tall. */
 export function getBottleGeometry(height) {

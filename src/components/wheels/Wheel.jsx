@@ -13,7 +13,7 @@ import { useServices } from '../../context/ServicesContext';
 import { Text } from '../Text';
 
 export const ROW_HEIGHT = 46;
-export const VISIBLE_ROW_COUNT = 5;
+const VISIBLE_ROW_COUNT = 5;
 
 const CENTER_INDEX = 2;
 // More rows than are visible, so that a fast fling shows no gap.

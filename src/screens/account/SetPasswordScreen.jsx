@@ -5,14 +5,13 @@ import { InlineError } from '../../components/InlineError';
 import { showSnackbar } from '../../components/Snackbar';
 import { useActions } from '../../context/StoreContext';
 import {
-  CODE_LENGTH,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
   isValidPassword,
 } from '../../domain/credentials';
 import { useTask } from '../../hooks/useTask';
 import { AccountScreen } from './components/AccountScreen';
-import { CodeEntry } from './components/CodeEntry';
+import { CodeScreen } from './components/CodeScreen';
 import { PasswordField } from './components/PasswordField';
 
 const PASSWORD_LIMITS = { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH };
@@ -67,63 +66,27 @@ function NewPasswordStep({ email, onCodeSent }) {
   );
 }
 
-function ConfirmationStep({ email, password, onSaved }) {
-  const { t } = useTranslation();
-  const { setPassword } = useActions();
-  const { runTask, isBusy, error, errorMessage, clearError } = useTask(
-    'common.errors.unexpected',
-  );
-  const [code, setCode] = useState('');
-
-  function changeCode(nextCode) {
-    clearError();
-    setCode(nextCode);
-  }
-
-  async function savePassword() {
-    await setPassword(code, password);
-    showSnackbar({ message: t('account.password.saved') });
-    onSaved();
-  }
-
-  return (
-    <AccountScreen
-      headerTitle={t('account.password.label')}
-      icon="mail"
-      title={t('account.code.title')}
-      message={t('account.code.message')}
-      email={email}
-      buttons={
-        <Button
-          label={t('account.password.save')}
-          isBusy={isBusy}
-          disabled={code.length < CODE_LENGTH}
-          onPress={() => runTask(savePassword)}
-        />
-      }
-    >
-      <CodeEntry
-        email={email}
-        code={code}
-        errorMessage={errorMessage}
-        isWrong={error?.kind === 'wrongCode'}
-        onChange={changeCode}
-      />
-    </AccountScreen>
-  );
-}
-
 /** Both steps share one route, so that the password is not in navigation state. */
 export function SetPasswordScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const { email } = route.params;
-  const [password, setPassword] = useState(null);
-  return password === null ? (
-    <NewPasswordStep email={email} onCodeSent={setPassword} />
+  const { setPassword } = useActions();
+  const [newPassword, setNewPassword] = useState(null);
+
+  async function savePassword(code) {
+    await setPassword(code, newPassword);
+    showSnackbar({ message: t('account.password.saved') });
+    navigation.popTo('Tabs');
+  }
+
+  return newPassword === null ? (
+    <NewPasswordStep email={email} onCodeSent={setNewPassword} />
   ) : (
-    <ConfirmationStep
+    <CodeScreen
+      headerTitle={t('account.password.label')}
+      submitLabel={t('account.password.save')}
       email={email}
-      password={password}
-      onSaved={() => navigation.goBack()}
+      onSubmit={savePassword}
     />
   );
 }

@@ -14,7 +14,7 @@ const EMAIL = 'sam@example.com';
 const PASSWORD = 'correct horse battery';
 
 async function requestCode(email = EMAIL) {
-  await pressButton('Sign in');
+  await pressButton(/^Sign in/);
   await fillField('E-mail', email);
   await pressButton('Send me a code');
 }
@@ -134,10 +134,10 @@ describe('a password', () => {
   test('that was set signs the user in', async () => {
     const { services, getState } = await enterNewPassword(PASSWORD);
     await fillField('6-digit code', services.api.getLastCode());
-    await pressButton('Save password');
+
     await signOut();
 
-    await pressButton('Sign in');
+    await pressButton(/^Sign in/);
     await pressButton('Use a password instead');
     await fillField('E-mail', EMAIL);
     await fillField('Password', PASSWORD);

@@ -57,7 +57,7 @@ export function CelebrationScreen({ navigation }) {
       <View className="grow items-center justify-center gap-3">
         <PopIn>
           <View
-            className={`rounded-full bg-celebrationVeil ${isShort ? 'p-3' : 'mb-5 p-5'}`}
+            className={`rounded-full bg-celebrationOverlay ${isShort ? 'p-3' : 'mb-5 p-5'}`}
           >
             <View
               className={`rounded-full bg-onCelebration ${isShort ? 'p-5' : 'p-7'}`}
@@ -77,7 +77,7 @@ export function CelebrationScreen({ navigation }) {
         <Text variant="large" color="onCelebration" className="text-center">
           {t('history.celebration.message', { litres })}
         </Text>
-        <View className="mt-2 w-full rounded-card bg-celebrationVeil p-4">
+        <View className="mt-2 w-full rounded-card bg-celebrationOverlay p-4">
           <DropGrid filledCount={HABIT_DAY_GOAL} filledColor="waterTop" />
         </View>
       </View>

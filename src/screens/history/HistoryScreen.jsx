@@ -71,11 +71,7 @@ export function HistoryScreen() {
             selectDay(shiftPeriod(kind, dayKey, direction, lastDayKey))
           }
         />
-        <PeriodView
-          key={dayKeys[0]}
-          days={readDaySummaries(dayKeys)}
-          onOpenDay={openDay}
-        />
+        <PeriodView days={readDaySummaries(dayKeys)} onOpenDay={openDay} />
       </Card>
       <ProgressCard />
     </Screen>

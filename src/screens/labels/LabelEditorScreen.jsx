@@ -39,7 +39,7 @@ export function LabelEditorScreen({ navigation, route }) {
   const { saveLabel, deleteLabel, restoreLabel } = useActions();
   const labels = useAppState(state => state.labels);
   const settings = useAppState(state => state.settings);
-  // Kept from the first render, so that the screen holds still while it closes.
+  // Kept from the first render, so that the title does not change during the exit.
   const [editedLabel] = useState(() =>
     labels.find(({ id }) => id === route.params?.labelId),
   );

@@ -5,13 +5,14 @@ import { ChipButton } from '../../components/Chip';
 import { TabHeader } from '../../components/Headers';
 import { Screen } from '../../components/Screen';
 import { showSnackbar } from '../../components/Snackbar';
-import { useAppState } from '../../context/StoreContext';
+import { useActions, useAppState } from '../../context/StoreContext';
 import {
   MAX_LABEL_COUNT,
   findNextLabel,
   getActiveLabels,
 } from '../../domain/labels';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useActionRunner } from '../../hooks/useTask';
 import { LabelRow } from './components/LabelRow';
 import { LabelsEmptyState } from './components/LabelsEmptyState';
 import { ReminderBanners } from './components/ReminderBanners';
@@ -19,6 +20,8 @@ import { ReminderBanners } from './components/ReminderBanners';
 export function LabelsScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const { addSuggestedLabels } = useActions();
+  const runAction = useActionRunner();
   const labels = useAppState(state => state.labels);
   const timeOfDay = useAppState(state => state.timeOfDay);
   const { dayStart, dayEnd } = useAppState(state => state.settings);
@@ -43,11 +46,22 @@ export function LabelsScreen({ navigation }) {
     />
   );
   if (labels.length === 0) {
+    const footer = (
+      <>
+        {addButton}
+        <Button
+          variant="secondary"
+          icon="suggest"
+          label={t('today.suggest.title')}
+          onPress={() => runAction(addSuggestedLabels)}
+        />
+      </>
+    );
     return (
-      <Screen hasTabBar>
+      <Screen hasTabBar footer={footer}>
         <TabHeader title={t('labels.title')} />
         <ReminderBanners />
-        <LabelsEmptyState addButton={addButton} />
+        <LabelsEmptyState />
       </Screen>
     );
   }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   changeAppState,
   fillField,
+  getTab,
   openTab,
   pressButton,
   pressSwitch,
@@ -72,7 +73,7 @@ describe('the list', () => {
 
     await runExternally(() => services.reminders.pressBody('label-15:30'));
 
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(getTab('Today')).toBeSelected();
   });
 });
 

@@ -6,6 +6,7 @@ import {
   pressButton,
   pressSwitch,
   renderApp,
+  runExternally,
   selectOption,
   submitSheet,
   turnWheel,
@@ -105,6 +106,18 @@ test('Delete all data stays disabled until DELETE is typed', async () => {
   expect(
     screen.getByRole('button', { name: 'Delete for good' }),
   ).toBeDisabled();
+});
+
+test('a tapped reminder closes an open sheet', async () => {
+  const { getState } = await renderSettings();
+  await pressButton('Delete all data');
+
+  await runExternally(getState().recordReminderPress);
+  await advanceTime(250);
+
+  expect(
+    screen.queryByText('Delete all data?', { includeHiddenElements: true }),
+  ).toBeNull();
 });
 
 describe('export', () => {

@@ -207,7 +207,7 @@ describe('the card', () => {
   test('adds the seven suggested labels', async () => {
     const { getState } = await renderToday();
 
-    await pressButton('Suggest times for me');
+    await pressButton(/Suggest times for me/);
 
     expect(getState().labels).toHaveLength(7);
   });

@@ -26,7 +26,12 @@ function AccountSummary({ tile, title, detail, children }) {
       <IconTile {...tile} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="shrink grow basis-32">
-          <Text weight="bold" maxScale={1.5}>
+          <Text
+            weight="bold"
+            maxScale={1.5}
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {title}
           </Text>
           <Text variant="caption" color="textMuted" maxScale={1.6}>
@@ -98,7 +103,7 @@ function SignedOutCard() {
         />
       )}
       <Touchable
-        label={t('account.signIn')}
+        label={`${t('account.signIn')}. ${t('account.signInDetail')}`}
         onPress={() => navigation.navigate('SignIn')}
       >
         <Card>

@@ -6,11 +6,12 @@ import { StackHeader } from '../../../components/Headers';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useAppState } from '../../../context/StoreContext';
+import { useIsKeyboardOpen } from '../../../hooks/useIsKeyboardOpen';
 import { useWindowLayout } from '../../../hooks/useLayout';
 
 /**
- * The layout of the sign-in and password screens. The buttons scroll with the
- * form, so that the keyboard leaves room for the fields on a small phone.
+ * The layout of the sign-in and password screens. While the keyboard is open,
+ * the introduction is reduced or hidden, so that the fields and buttons fit.
  */
 export function AccountScreen({
   headerTitle,
@@ -23,6 +24,8 @@ export function AccountScreen({
 }) {
   const { t } = useTranslation();
   const { isShort } = useWindowLayout();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const isCompact = isShort || isKeyboardOpen;
   const isOnline = useAppState(state => state.isOnline);
   return (
     <Screen gradient="sky" header={<StackHeader title={headerTitle} />}>
@@ -33,20 +36,17 @@ export function AccountScreen({
           message={t('account.offline.message')}
         />
       )}
-      <View className={isShort ? '' : 'pt-4'}>
-        <EmptyState
-          icon={icon}
-          illustration={isShort ? null : undefined}
-          title={title}
-          message={message}
-        >
-          {email && (
-            <Text weight="bold" className="-mt-2 text-center">
-              {email}
-            </Text>
-          )}
-        </EmptyState>
-      </View>
+      {(email || !isKeyboardOpen) && (
+        <View className={isCompact ? '' : 'pt-4'}>
+          <EmptyState icon={!isCompact && icon} title={title} message={message}>
+            {email && (
+              <Text weight="bold" className="-mt-2 text-center">
+                {email}
+              </Text>
+            )}
+          </EmptyState>
+        </View>
+      )}
       {children}
       <View className="grow justify-end gap-2 pt-2">{buttons}</View>
     </Screen>

@@ -9,6 +9,7 @@ import {
 import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
+import { getBorderClass } from '../../../components/TextField';
 import { useServices } from '../../../context/ServicesContext';
 import { useActions } from '../../../context/StoreContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -85,13 +86,12 @@ export function CodeEntry({ email, code, errorMessage, isWrong, onChange }) {
   });
 
   function renderCell({ index, symbol, isFocused }) {
-    const restingBorder = isFocused ? 'border-accent' : 'border-border';
     return (
       <View
         key={index}
         aria-hidden
         onLayout={getCellLayoutHandler(index)}
-        className={`h-[60px] max-w-14 flex-1 items-center justify-center rounded-2xl border-2 bg-surface ${isWrong ? 'border-danger' : restingBorder}`}
+        className={`h-[60px] max-w-14 flex-1 items-center justify-center rounded-2xl border-2 bg-surface ${getBorderClass(isWrong, isFocused)}`}
       >
         <Text variant="title" maxScale={1.1}>
           {symbol || (isFocused && <Cursor />)}

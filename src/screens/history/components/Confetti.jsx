@@ -43,14 +43,14 @@ function Piece({ piece: { x, y, angle, color, length }, progress }) {
   return <Animated.View style={[shape, style]} />;
 }
 
-/** Falls once, and comes to rest in the top third of its parent. */
+/** Falls once, and comes to rest at the top of its parent. */
 export function Confetti() {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.value = withTiming(1, FALL_TIMING);
   }, [progress]);
   return (
-    <View aria-hidden className="absolute inset-x-3 top-0 h-[28%]">
+    <View aria-hidden className="absolute inset-x-3 top-0 h-[21%]">
       {PIECES.map(piece => (
         <Piece key={piece.angle} piece={piece} progress={progress} />
       ))}

@@ -21,13 +21,12 @@ export function DayView({ days: [{ dayKey, totalMl }] }) {
   const { formatVolume } = useFormatters();
   const { readDayEntries } = useActions();
   const todayKey = useAppState(state => state.todayKey);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [expandedDayKey, setExpandedDayKey] = useState(null);
   const [sheetProps, setSheetProps] = useState(null);
 
   const entries = readDayEntries(dayKey).reverse();
-  const visibleEntries = isExpanded
-    ? entries
-    : entries.slice(0, INITIAL_ROW_COUNT);
+  const visibleEntries =
+    dayKey === expandedDayKey ? entries : entries.slice(0, INITIAL_ROW_COUNT);
   const initialTime =
     dayKey < todayKey ? { dayKey, time: PAST_DRINK_TIME } : null;
 
@@ -75,7 +74,7 @@ export function DayView({ days: [{ dayKey, totalMl }] }) {
         <Button
           variant="plain"
           label={t('history.showAll', { count: entries.length })}
-          onPress={() => setIsExpanded(true)}
+          onPress={() => setExpandedDayKey(dayKey)}
         />
       )}
       {sheetProps && (

@@ -66,10 +66,10 @@ function CalendarDay({ marking: day, date, onPress }) {
       disabled={isFuture}
       onPress={() => onPress(date)}
       layoutClassName="w-full"
-      className={`rounded-[15px] border-2 p-px ${isToday ? 'border-text' : 'border-transparent'}`}
+      className={`rounded-[14px] border-2 p-px ${isToday ? 'border-text' : 'border-transparent'}`}
     >
       <View
-        className={`h-10 items-center justify-center overflow-hidden rounded-xl ${isFuture ? '' : pastBackground}`}
+        className={`h-10 items-center justify-center overflow-hidden rounded-[11px] ${isFuture ? '' : pastBackground}`}
       >
         {day.totalMl > 0 && !day.goalMet && (
           <View
@@ -96,6 +96,7 @@ export function MonthView({ days, onOpenDay }) {
   return (
     <View className="gap-3">
       <Calendar
+        key={days[0].dayKey}
         initialDate={days[0].dayKey}
         firstDay={firstWeekday}
         hideExtraDays

@@ -23,7 +23,7 @@ function getAmountIcon(amountMl) {
 export function TimelineRow({ entry, isFirst, isLast, onEdit }) {
   const { t } = useTranslation();
   const { formatVolume, formatTime } = useFormatters();
-  const { isNarrow, hasLargeText } = useWindowLayout();
+  const { prefersStacking } = useWindowLayout();
   const clockFormat = useAppState(state => state.preferences.clockFormat);
   const { deleteDrink, restoreDrink } = useActions();
   const runAction = useActionRunner();
@@ -31,7 +31,6 @@ export function TimelineRow({ entry, isFirst, isLast, onEdit }) {
     volume: formatVolume(entry.amountMl),
     time: formatTime(getTimeOfDay(entry.takenAt)),
   };
-  const isStacked = isNarrow || hasLargeText;
 
   function deleteWithUndo() {
     deleteDrink(entry.id);
@@ -45,24 +44,24 @@ export function TimelineRow({ entry, isFirst, isLast, onEdit }) {
     <Text
       color="textMuted"
       maxScale={1.4}
-      style={!isStacked && { minWidth: TIME_WIDTHS[clockFormat] }}
+      style={!prefersStacking && { minWidth: TIME_WIDTHS[clockFormat] }}
     >
       {drink.time}
     </Text>
   );
   return (
     <View className="-mr-2 min-h-14 flex-row items-center gap-3">
-      {!isStacked && timeText}
+      {!prefersStacking && timeText}
       <View className="items-center self-stretch">
         <View className={`w-0.5 flex-1 ${isFirst ? '' : 'bg-bottleStroke'}`} />
         <IconTile name={getAmountIcon(entry.amountMl)} size={38} isRound />
         <View className={`w-0.5 flex-1 ${isLast ? '' : 'bg-bottleStroke'}`} />
       </View>
-      <View className="flex-1">
+      <View className="flex-1 py-1.5">
         <Text variant="large" weight="bold" maxScale={1.4}>
           {drink.volume}
         </Text>
-        {isStacked && timeText}
+        {prefersStacking && timeText}
       </View>
       <View className="flex-row">
         <IconButton

@@ -18,7 +18,7 @@ import { useDayDescriber } from './useDayDescriber';
 
 const CHART_HEIGHT = 156;
 const TOTAL_ROW_HEIGHT = 22;
-const HEADROOM = 1.06;
+const SCALE_MARGIN = 1.06;
 const BAR_GAP = 7;
 const BAR_RADIUS = 12;
 const MIN_BAR_HEIGHT = 5;
@@ -59,14 +59,12 @@ function DayColumn({ day, barWidth, heightPerMl, onPress }) {
   const isToday = useAppState(state => state.todayKey === day.dayKey);
   const isFuture = day.dayKey > useAppState(selectLastDayKey);
   return (
-    <Touchable
-      label={describeDay(day)}
-      disabled={isFuture}
-      onPress={onPress}
-      layoutClassName="flex-1"
-      className="items-center"
-    >
-      <View style={{ height: TOTAL_ROW_HEIGHT }}>
+    <View className="flex-1">
+      <View
+        aria-hidden
+        className="items-center"
+        style={{ height: TOTAL_ROW_HEIGHT }}
+      >
         <Text
           variant="micro"
           weight="bold"
@@ -76,8 +74,11 @@ function DayColumn({ day, barWidth, heightPerMl, onPress }) {
           {!isFuture && convertFromMl(day.totalMl, unit)}
         </Text>
       </View>
-      <View
-        className={`overflow-hidden bg-surfaceMuted ${isFuture ? 'opacity-50' : ''}`}
+      <Touchable
+        label={describeDay(day)}
+        disabled={isFuture}
+        onPress={onPress}
+        className={`self-center overflow-hidden bg-surfaceMuted ${isFuture ? 'opacity-50' : ''}`}
         style={{
           width: barWidth,
           height: CHART_HEIGHT,
@@ -87,16 +88,17 @@ function DayColumn({ day, barWidth, heightPerMl, onPress }) {
         {day.totalMl > 0 && (
           <Bar day={day} width={barWidth} heightPerMl={heightPerMl} />
         )}
-      </View>
+      </Touchable>
       <Text
+        aria-hidden
         variant="micro"
         weight={isToday ? 'bold' : 'medium'}
         color={isToday ? 'accent' : 'textMuted'}
-        className="pt-1.5"
+        className="pt-1.5 text-center"
       >
         {formatDayKey(day.dayKey, t('common.dates.weekday'))}
       </Text>
-    </Touchable>
+    </View>
   );
 }
 
@@ -121,7 +123,7 @@ export function WeekView({ days, onOpenDay }) {
   const [{ width }, handleLayout] = useMeasuredSize();
   const heightPerMl =
     CHART_HEIGHT /
-    (Math.max(GOAL_ML, ...days.map(day => day.totalMl)) * HEADROOM);
+    (Math.max(GOAL_ML, ...days.map(day => day.totalMl)) * SCALE_MARGIN);
   const goalY = TOTAL_ROW_HEIGHT + CHART_HEIGHT - GOAL_ML * heightPerMl;
 
   return (
@@ -136,7 +138,7 @@ export function WeekView({ days, onOpenDay }) {
             onPress={() => onOpenDay(day.dayKey)}
           />
         ))}
-        <View testID="goal-line" style={[styles.goalLine, { top: goalY - 1 }]}>
+        <View style={[styles.goalLine, { top: goalY - 1 }]}>
           <DashedLine width={width} />
         </View>
       </View>

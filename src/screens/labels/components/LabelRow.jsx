@@ -7,6 +7,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useActions } from '../../../context/StoreContext';
 import { getGoalPercentage } from '../../../domain/volumes';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useWindowLayout } from '../../../hooks/useLayout';
 import { useActionRunner } from '../../../hooks/useTask';
 import { ReminderToggle } from './ReminderToggle';
 
@@ -24,6 +25,7 @@ function LevelGauge({ remainingMl }) {
 export function LabelRow({ label, isNext, isActive, onPress }) {
   const { t } = useTranslation();
   const { formatVolume, formatTime } = useFormatters();
+  const { isNarrow, hasLargeText } = useWindowLayout();
   const { setLabelReminder } = useActions();
   const runAction = useActionRunner();
 
@@ -41,7 +43,7 @@ export function LabelRow({ label, isNext, isActive, onPress }) {
   return (
     <View className="flex-row items-center gap-2">
       <Touchable
-        label={`${time}${target}, ${detail}`}
+        label={`${time}${target}, ${detail}${isNext ? `, ${t('labels.next')}` : ''}`}
         accessibilityHint={t('labels.editHint')}
         onPress={onPress}
         layoutClassName="flex-1"
@@ -53,9 +55,9 @@ export function LabelRow({ label, isNext, isActive, onPress }) {
           <Icon name="warning" size={20} color="reward" />
         )}
         <View className="flex-1">
-          <Text variant="large" maxScale={1.5}>
+          <Text variant={isNarrow ? 'body' : 'large'} maxScale={1.6}>
             <Span weight="bold">{time}</Span>
-            {target}
+            {hasLargeText ? target.replace(' · ', '\n') : target}
           </Text>
           <Text
             variant="caption"

@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bottle } from '../../../components/bottle/Bottle';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { useActions } from '../../../context/StoreContext';
 import { GOAL_ML } from '../../../domain/volumes';
 import { useWindowLayout } from '../../../hooks/useLayout';
-import { useActionRunner } from '../../../hooks/useTask';
 
 const BLANK_LABEL_POSITIONS = ['38%', '56%', '74%'];
 
-export function LabelsEmptyState({ addButton }) {
+export function LabelsEmptyState() {
   const { t } = useTranslation();
   const { isShort } = useWindowLayout();
-  const { addSuggestedLabels } = useActions();
-  const runAction = useActionRunner();
 
   const illustration = (
     <Bottle height={isShort ? 150 : 250} remainingMl={GOAL_ML}>
@@ -28,17 +23,8 @@ export function LabelsEmptyState({ addButton }) {
     </Bottle>
   );
   return (
-    <>
-      <View className="grow justify-center">
-        <EmptyState illustration={illustration} title={t('labels.empty')} />
-      </View>
-      {addButton}
-      <Button
-        variant="secondary"
-        icon="suggest"
-        label={t('today.suggest.title')}
-        onPress={() => runAction(addSuggestedLabels)}
-      />
-    </>
+    <View className="grow justify-center">
+      <EmptyState illustration={illustration} title={t('labels.empty')} />
+    </View>
   );
 }

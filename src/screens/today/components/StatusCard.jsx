@@ -28,13 +28,13 @@ import { useWindowLayout } from '../../../hooks/useLayout';
 import { useActionRunner } from '../../../hooks/useTask';
 
 function StatusLayout({ icon, tone, caption, title, isTitleFirst, children }) {
-  const { isNarrow, hasLargeText } = useWindowLayout();
+  const { prefersStacking } = useWindowLayout();
   return (
     <Card
       className="flex-row items-center gap-3 px-3.5 py-2"
       style={{ minHeight: STATUS_CARD_HEIGHT }}
     >
-      {!isNarrow && !hasLargeText && <IconTile name={icon} tone={tone} />}
+      {!prefersStacking && <IconTile name={icon} tone={tone} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
         <View
           accessible
@@ -107,7 +107,10 @@ function FinishCard({ totalMl }) {
 function InvitationCard({ textKey, icon, onPress }) {
   const { t } = useTranslation();
   return (
-    <Touchable label={t(`${textKey}.title`)} onPress={onPress}>
+    <Touchable
+      label={`${t(`${textKey}.caption`)}. ${t(`${textKey}.title`)}`}
+      onPress={onPress}
+    >
       <StatusLayout
         icon={icon}
         caption={t(`${textKey}.caption`)}

@@ -133,7 +133,7 @@ export function TodayBottle() {
           <Bottle
             height={height}
             remainingMl={remainingMl}
-            isFlowing={isFocused && remainingMl > 0}
+            isAnimating={isFocused && remainingMl > 0}
           >
             <BottleMarks height={height} marks={marks} waterMl={remainingMl} />
             <RemainingCaption geometry={geometry} remainingMl={remainingMl} />
