@@ -1,17 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { App } from '../src/App';
 import { registerReminderEvents } from '../src/reminders/registerReminderEvents';
 import { TAB_ROLE } from '../src/stacks/TabBar';
 import { createTestRuntime } from './createTestServices';
 
 const SHEET_EXIT_MS = 250;
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const MEASURED_SIZE = { width: 350, height: 400 };
 
 let runtime = null;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 });
 
 afterEach(() => {

@@ -57,7 +57,7 @@ export function LabelRow({ label, isNext, isActive, onPress }) {
         <View className="flex-1">
           <Text variant={isNarrow ? 'body' : 'large'} maxScale={1.6}>
             <Span weight="bold">{time}</Span>
-            {hasLargeText ? target.replace(' · ', '\n') : target}
+            {hasLargeText ? target.replace('· ', '·\n') : target}
           </Text>
           <Text
             variant="caption"
