@@ -75,13 +75,21 @@ export function calculateHabitProgress(months, todayKey) {
   let longestStreak = 0;
   let openStreak = 0;
   let nextDayNumber = null;
-  for (const month of months) {
-    const dayCount = month.totals.length;
+  // No iterator and no function call: without a JIT they dominate this loop.
+  for (let index = 0; index < months.length; index += 1) {
+    const month = months[index];
     const joinedStreak =
-      month.leadingStreak +
-      (month.firstDayNumber === nextDayNumber ? openStreak : 0);
+      month.firstDayNumber === nextDayNumber
+        ? openStreak + month.leadingStreak
+        : month.leadingStreak;
+    if (joinedStreak > longestStreak) {
+      longestStreak = joinedStreak;
+    }
+    if (month.longestStreak > longestStreak) {
+      longestStreak = month.longestStreak;
+    }
+    const dayCount = month.totals.length;
     habitDayCount += month.metDayCount;
-    longestStreak = Math.max(longestStreak, month.longestStreak, joinedStreak);
     openStreak =
       month.metDayCount === dayCount ? joinedStreak : month.trailingStreak;
     nextDayNumber = month.firstDayNumber + dayCount;
