@@ -31,7 +31,7 @@ export function TabBar({ state, navigation }) {
       <BackgroundFade />
       <View
         role="tablist"
-        className="w-full max-w-[528px] flex-row items-center self-center rounded-full bg-surface px-1.5"
+        className="w-full max-w-[528px] flex-row items-center self-center rounded-full border border-border bg-surface px-[5px]"
         style={{ height: TAB_BAR_HEIGHT, boxShadow }}
       >
         {state.routes.map((route, index) => {

@@ -64,8 +64,7 @@ export function Bottle({ height, remainingMl, isAnimating = false, children }) {
         <Svg {...svgProps}>
           <Path
             d={HIGHLIGHT}
-            stroke={palette.bubble}
-            strokeOpacity={0.3}
+            stroke={palette.bottleHighlight}
             strokeWidth={7}
             strokeLinecap="round"
           />

@@ -78,7 +78,7 @@ function GoalBadge({ geometry }) {
     >
       <PopIn>
         <View
-          className="rounded-full bg-rewardTint"
+          className="rounded-full bg-rewardHalo"
           style={{ width: size, height: size, padding: size * 0.14 }}
         >
           <View className="flex-1 items-center justify-center rounded-full bg-reward">
