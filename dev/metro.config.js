@@ -14,7 +14,8 @@ module.exports = mergeConfig(getDefaultConfig(path.dirname(__dirname)), {
     blockList,
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
-    unstable_conditionNames: ['browser'],
+    // Without `module`, pdf-lib gets a Node-only build of tslib, which throws.
+    unstable_conditionNames: ['browser', 'module'],
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
         { ...context, preferNativePlatform: false },
