@@ -9,6 +9,7 @@ import { isGoalMet } from '../domain/volumes';
 import { UnreadableValueError } from './journaledStore';
 
 const MONTH_KEYS_KEY = 'index:months';
+const NO_MONTHS = { keys: [], summaries: [], indexByKey: new Map() };
 const getTotalsKey = monthKey => `index:month:${monthKey}`;
 
 /**
@@ -17,7 +18,8 @@ const getTotalsKey = monthKey => `index:month:${monthKey}`;
  * transaction reloads it, so a failed commit leaves nothing wrong in memory.
  */
 export function createDayTotals(store) {
-  let loadedMonths = null;
+  let loadedMonths = NO_MONTHS;
+  let isMonthListStale = true;
   let cachedProgress = null;
   const staleMonthKeys = new Set();
 
@@ -34,26 +36,37 @@ export function createDayTotals(store) {
     return summarizeMonth(monthKey, totals);
   }
 
+  /** Reuses the loaded summaries, so that a long download stays linear. */
+  function loadMonthList() {
+    const { summaries, indexByKey } = loadedMonths;
+    const keys = readMonthKeys();
+    loadedMonths = {
+      keys,
+      summaries: keys.map(
+        key => summaries[indexByKey.get(key)] ?? readSummary(key),
+      ),
+      indexByKey: new Map(keys.map((key, index) => [key, index])),
+    };
+    isMonthListStale = false;
+  }
+
   function loadMonths() {
-    if (loadedMonths) {
-      const { summaries, indexByKey } = loadedMonths;
-      staleMonthKeys.forEach(monthKey => {
-        summaries[indexByKey.get(monthKey)] = readSummary(monthKey);
-      });
-    } else {
-      const keys = readMonthKeys();
-      loadedMonths = {
-        keys,
-        summaries: keys.map(readSummary),
-        indexByKey: new Map(keys.map((key, index) => [key, index])),
-      };
+    if (isMonthListStale) {
+      loadMonthList();
     }
+    const { summaries, indexByKey } = loadedMonths;
+    staleMonthKeys.forEach(monthKey => {
+      if (indexByKey.has(monthKey)) {
+        summaries[indexByKey.get(monthKey)] = readSummary(monthKey);
+      }
+    });
     staleMonthKeys.clear();
     return loadedMonths;
   }
 
   function clearMemory() {
-    loadedMonths = null;
+    loadedMonths = NO_MONTHS;
+    isMonthListStale = true;
     cachedProgress = null;
   }
 
@@ -63,7 +76,7 @@ export function createDayTotals(store) {
       MONTH_KEYS_KEY,
       isPresent ? [...otherKeys, monthKey].sort() : otherKeys,
     );
-    clearMemory();
+    isMonthListStale = true;
   }
 
   function listMonthDrinkDays(monthIndex) {
@@ -93,7 +106,9 @@ export function createDayTotals(store) {
         writeMonthPresence(monthKey, hasDrinks);
       }
 
-      staleMonthKeys.add(monthKey);
+      if (loadedMonths.indexByKey.has(monthKey)) {
+        staleMonthKeys.add(monthKey);
+      }
       if (isGoalMet(totalMl) !== isGoalMet(previousMl)) {
         cachedProgress = null;
       }
