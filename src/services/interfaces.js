@@ -69,7 +69,7 @@
  * @property {() => Promise<PickedFile | null>} pickFile Resolves to null when
  *   the user cancels.
  * @property {() => Promise<void>} removeSharedFiles Deletes the temporary
- *   copies that `shareFile` wrote.
+ *   copies that `shareFile` and `pickFile` wrote.
  */
 
 /**

@@ -5,6 +5,14 @@ import { createLabelSheet } from '../formats/sheet/createLabelSheet';
 import { runInChunks } from '../scheduling/runInChunks';
 import { readClockState } from './clockSlice';
 
+/** In this order, each day's index is rewritten by one chunk instead of many. */
+function sortByDay(entries) {
+  return [...entries].sort(
+    (left, right) =>
+      (left.dayKey > right.dayKey) - (left.dayKey < right.dayKey),
+  );
+}
+
 /**
  * Moves data out of and into the app as files. Each `onProgress` is optional
  * and receives 0 to 1.
@@ -36,7 +44,15 @@ export function createTransferSlice({ get, services, database }) {
     /** Resolves to an ImportPlan, a `{refusal}`, or null after a cancel. */
     async prepareImport(onProgress) {
       const file = await fileService.pickFile();
-      return file && createImportPlan(file, { database, clock }, onProgress);
+      if (!file) {
+        return null;
+      }
+      try {
+        return await createImportPlan(file, { database, clock }, onProgress);
+      } finally {
+        // The copy of the picked file can hold columns that are not imported.
+        await fileService.removeSharedFiles();
+      }
     },
 
     /**
@@ -55,7 +71,7 @@ export function createTransferSlice({ get, services, database }) {
       }
 
       try {
-        await runInChunks(plan.entries, saveEntries, onProgress);
+        await runInChunks(sortByDay(plan.entries), saveEntries, onProgress);
       } finally {
         get().reloadFromDatabase();
       }

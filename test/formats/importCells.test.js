@@ -214,3 +214,32 @@ test.each([
 
   expect(listValues(plan, 'source')).toEqual([source]);
 });
+
+test.each(['16,9 oz', '33,8 fl oz', '12,5 cl'])(
+  'an unquoted %s is skipped, not read as its whole part',
+  async cell => {
+    const plan = await runtime.planImport(
+      `taken_at,amount_ml,source\n2027-01-05 8:00,${cell}`,
+    );
+
+    expect(plan).toMatchObject({ entries: [], skippedCount: 1 });
+  },
+);
+
+test('beside 0,5, the amounts 1 and 2 are not read as millilitres', async () => {
+  const plan = await planAmounts('1', '0,5', '2,0', '250');
+
+  expect(listValues(plan, 'amountMl')).toEqual([250]);
+});
+
+test('dates that read best with a two-digit year first are refused', async () => {
+  const plan = await planTimes('26/12/14 14:30', '27/01/05 14:30');
+
+  expect(plan.refusal).toContain('the year first or last');
+});
+
+test('recent dates with a two-digit year last are read', async () => {
+  const plan = await planTimes('14/12/26 14:30', '05/01/27 14:30');
+
+  expect(listValues(plan, 'dayKey')).toEqual(['2026-12-14', '2027-01-05']);
+});

@@ -140,3 +140,12 @@ describe('rows without an id', () => {
     expect(plan).toMatchObject({ totalMl: 250, restoredCount: 1 });
   });
 });
+
+test('a typed row that equals an earlier imported one in an export is added', async () => {
+  await runtime.importText(createCsv('2027-01-05 08:00,250'));
+  const text = `${(await runtime.exportText()).trimEnd()}\n,2027-01-05 08:00,,250,`;
+
+  await runtime.importText(text);
+
+  expect(readAmounts()).toEqual([250, 250]);
+});

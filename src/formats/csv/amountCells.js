@@ -45,7 +45,19 @@ function findProvenSeparatorRole(amount) {
   return THREE_DECIMALS_PATTERN.test(amount.digits) ? 'decimals' : 'thousands';
 }
 
-function readAmount(amount, provenRoles) {
+const isSmallBareNumber = (amount, value) =>
+  !amount.hasUnit && value > 0 && value < MIN_FRACTIONAL_ML;
+
+/** A file that has "0,5" may mean litres by "1" and "2" as well. */
+function suggestsLitres(amount) {
+  if (!amount || AMBIGUOUS_PATTERN.test(amount.digits)) {
+    return false;
+  }
+  const value = Number(amount.digits.replace(',', '.'));
+  return isSmallBareNumber(amount, value) && !Number.isInteger(value);
+}
+
+function readAmount(amount, { provenRoles, mayBeLitres }) {
   if (!amount) {
     return { code: 'unreadableAmount' };
   }
@@ -61,9 +73,10 @@ function readAmount(amount, provenRoles) {
   if (Number.isNaN(value)) {
     return { code: 'unreadableAmount' };
   }
-  const isSmallFraction =
-    value > 0 && value < MIN_FRACTIONAL_ML && !Number.isInteger(value);
-  if (isSmallFraction && !amount.hasUnit) {
+  if (
+    isSmallBareNumber(amount, value) &&
+    (mayBeLitres || !Number.isInteger(value))
+  ) {
     return { code: 'ambiguousAmount' };
   }
   const amountMl = parseAmount(value.toFixed(2), amount.unit, MIN_ENTRY_ML);
@@ -72,16 +85,18 @@ function readAmount(amount, provenRoles) {
 
 /** Reads the amounts of one file. Observe every cell before reading any. */
 export function createAmountReader() {
-  const provenRoles = new Set();
+  const evidence = { provenRoles: new Set(), mayBeLitres: false };
   return {
     observeCell: memoize(cell => {
-      const role = findProvenSeparatorRole(splitAmount(cell));
+      const amount = splitAmount(cell);
+      evidence.mayBeLitres ||= suggestsLitres(amount);
+      const role = findProvenSeparatorRole(amount);
       if (role) {
-        provenRoles.add(role);
+        evidence.provenRoles.add(role);
       }
     }),
 
     /** @type {(cell: string) => {amountMl: number} | {code: string}} */
-    readCell: memoize(cell => readAmount(splitAmount(cell), provenRoles)),
+    readCell: memoize(cell => readAmount(splitAmount(cell), evidence)),
   };
 }

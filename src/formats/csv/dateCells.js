@@ -3,8 +3,9 @@ import { padTwoDigits } from '../../domain/dates';
 /**
  * A date as a day key under each order of day and month. A reading that is not
  * in the calendar is null. Both are equal where the order does not matter.
+ * Only a numeric date with a two-digit year has `yearFirst`.
  *
- * @typedef {{dayFirst: string | null, monthFirst: string | null}} DateReadings
+ * @typedef {{dayFirst: string | null, monthFirst: string | null, yearFirst?: string | null}} DateReadings
  */
 
 const MONTH_NAMES = [
@@ -76,6 +77,10 @@ export function parseDate(cell) {
     return {
       dayFirst: createValidDayKey(year, second, first),
       monthFirst: createValidDayKey(year, first, second),
+      yearFirst:
+        year.length === 2
+          ? createValidDayKey(padTwoDigits(first), second, year)
+          : undefined,
     };
   }
   return parseNamedMonthDate(text);

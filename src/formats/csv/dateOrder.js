@@ -19,14 +19,35 @@ function findProvenOrder(date, dayKeyDate) {
   );
 }
 
+/** True when "26/12/14" is a more recent past date with its year read first. */
+function favoursYearFirst(
+  { yearFirst, dayFirst, monthFirst },
+  dayKeyDate,
+  todayKey,
+) {
+  const yearLastKeys = [dayFirst, monthFirst].filter(Boolean);
+  const isSettled =
+    dayKeyDate &&
+    dayKeyDate.yearFirst === undefined &&
+    yearLastKeys.includes(dayKeyDate.dayFirst);
+  return (
+    !isSettled &&
+    yearFirst !== null &&
+    yearFirst <= todayKey &&
+    yearLastKeys.every(dayKey => dayKey < yearFirst)
+  );
+}
+
 /**
  * Decides whether a file writes the day or the month first. A row proves the
  * order when only one reading of a date exists, or only one makes its time and
  * its day key agree.
  */
-export function createDateOrderDetector() {
+export function createDateOrderDetector(todayKey) {
   const provingLines = { dayFirst: null, monthFirst: null };
   let ambiguousRow = null;
+  let shortYearRow = null;
+  let mayBeYearFirst = true;
 
   return {
     /**
@@ -39,6 +60,10 @@ export function createDateOrderDetector() {
       if (order) {
         provingLines[order] ??= row.line;
       }
+      if (date.yearFirst !== undefined) {
+        shortYearRow ??= row;
+        mayBeYearFirst &&= favoursYearFirst(date, dayKeyDate, todayKey);
+      }
       if (date.dayFirst && date.monthFirst) {
         ambiguousRow ??= date.dayFirst === date.monthFirst ? null : row;
       }
@@ -46,6 +71,12 @@ export function createDateOrderDetector() {
 
     /** Returns the day key of each row's DateReadings, or null without one. */
     createDayKeyReader() {
+      if (shortYearRow && mayBeYearFirst) {
+        throw new ImportRefusal('ambiguousYear', {
+          line: shortYearRow.line,
+          value: shortYearRow.takenAt,
+        });
+      }
       const { dayFirst, monthFirst } = provingLines;
       if (ambiguousRow && dayFirst && monthFirst) {
         throw new ImportRefusal('mixedDateOrder', {

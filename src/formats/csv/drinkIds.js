@@ -16,11 +16,16 @@ export function getMatchKey({ takenAt, amountMl }) {
 }
 
 /** Leaves out the offset, which depends on the device's zone for a local time. */
-function deriveId({ takenAt, amountMl }, occurrenceCounts) {
-  const name = `${takenAt.slice(0, 19)}|${amountMl}`;
-  const occurrence = (occurrenceCounts.get(name) ?? 0) + 1;
-  occurrenceCounts.set(name, occurrence);
-  return createNameBasedUuid(`${name}|${occurrence}`, ID_NAMESPACE);
+function deriveId(drink, occurrenceCounts, ownersById) {
+  const name = `${drink.takenAt.slice(0, 19)}|${drink.amountMl}`;
+  let id;
+  // An export can already hold the id that an earlier import derived.
+  do {
+    const occurrence = (occurrenceCounts.get(name) ?? 0) + 1;
+    occurrenceCounts.set(name, occurrence);
+    id = createNameBasedUuid(`${name}|${occurrence}`, ID_NAMESPACE);
+  } while (ownersById.has(id));
+  return id;
 }
 
 /**
@@ -76,7 +81,11 @@ export async function assignDrinkIds(csvDrinks, readEntry, onProgress) {
   const addOwnId = drink =>
     ownersById.get(drink.id) === drink
       ? drink
-      : { ...drink, id: deriveId(drink, occurrenceCounts), isIdDerived: true };
+      : {
+          ...drink,
+          id: deriveId(drink, occurrenceCounts, ownersById),
+          isIdDerived: true,
+        };
   await runInChunks(
     uniqueDrinks,
     chunk => drinks.push(...chunk.map(addOwnId)),

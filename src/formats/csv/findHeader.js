@@ -32,14 +32,14 @@ function listMissingFields(cells) {
 }
 
 function getColumnIndex(cells, field, line) {
-  const namesField = cell => isColumnName(cell, field);
-  if (cells.filter(namesField).length > 1) {
+  const isFieldName = cell => isColumnName(cell, field);
+  if (cells.filter(isFieldName).length > 1) {
     throw new ImportRefusal('repeatedColumn', {
       line,
       column: COLUMN_NAMES[field],
     });
   }
-  return cells.findIndex(namesField);
+  return cells.findIndex(isFieldName);
 }
 
 function getColumnIndexes(cells, line) {

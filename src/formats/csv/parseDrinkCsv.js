@@ -1,4 +1,5 @@
 import { isInFuture } from '../../domain/drinks';
+import { getDayKey, getLocalTimestamp } from '../../domain/timestamps';
 import { runInChunks, scaleProgress } from '../../scheduling/runInChunks';
 import { createAmountReader } from './amountCells';
 import { parseDate } from './dateCells';
@@ -98,7 +99,9 @@ function readDrink({ row, timeCell, date }, context) {
  * @throws {import('./ImportRefusal').ImportRefusal}
  */
 export async function parseDrinkCsv(text, { now, timeZone }, onProgress) {
-  const dateOrder = createDateOrderDetector();
+  const dateOrder = createDateOrderDetector(
+    getDayKey(getLocalTimestamp(now, timeZone)),
+  );
   const amounts = createAmountReader();
   const parseDateOnce = memoize(parseDate);
   const parsedRows = [];

@@ -8,7 +8,9 @@ export const MAX_LINE_COUNT = 250_000;
 // In characters. A row that spans a whole chunk is refused.
 const CHUNK_LENGTH = 32_768;
 
-const SPLIT_AMOUNT_PATTERN = /^ *\d,\d+ ?[a-z]*\r?$/i;
+// "1,000" or "0,5 l", and a longer number only with a unit: "16,9 oz".
+const SPLIT_AMOUNT_PATTERN =
+  /^ *(\d,\d+ ?[a-z]*|\d+,\d+ ?(fl\.? ?)?(oz|cl|l))\r?$/i;
 
 /**
  * The trimmed cells of the known columns. An absent cell is empty.
