@@ -86,6 +86,19 @@ export function editDrinkEntry(entry, { amountMl, localTime }, now) {
   };
 }
 
+/** The server keeps tombstones, so one must not say what was drunk or when. */
+export function createDrinkTombstone(id) {
+  return {
+    id,
+    takenAt: '1970-01-01T00:00:00+00:00',
+    amountMl: MIN_ENTRY_ML,
+    source: 'custom',
+    dayKey: '1970-01-01',
+    createdAt: '1970-01-01T00:00:00.000Z',
+    deleted: true,
+  };
+}
+
 export function sumAmounts(entries) {
   return entries.reduce((totalMl, entry) => totalMl + entry.amountMl, 0);
 }

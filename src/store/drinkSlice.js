@@ -1,5 +1,6 @@
 import {
   createDrinkEntry,
+  createDrinkTombstone,
   editDrinkEntry,
   getNewTakenAt,
 } from '../domain/drinks';
@@ -80,11 +81,11 @@ export function createDrinkSlice({ set, get, services, database }) {
     deleteDrink(id) {
       const entry = readStoredEntry(id);
       if (entry && !entry.deleted) {
-        saveEntry({ ...entry, deleted: true });
+        saveEntry(createDrinkTombstone(id));
       }
     },
 
-    /** Takes the whole entry, because a sync may have purged its tombstone. */
+    /** Takes the whole entry, because its tombstone is blank or purged. */
     restoreDrink(entry) {
       saveEntry({ ...entry, deleted: false }, { canEarnCelebration: false });
     },

@@ -71,6 +71,18 @@ describe('logging', () => {
   });
 });
 
+test('the tombstone of a deleted drink holds neither its time nor its amount', () => {
+  const { id } = getState().logDrink({ amountMl: 333 });
+
+  getState().deleteDrink(id);
+
+  expect(runtime.database.readRecord('drinkEntries', id).row).toMatchObject({
+    deleted: true,
+    dayKey: '1970-01-01',
+    amountMl: 1,
+  });
+});
+
 describe('editing', () => {
   test('an edit keeps the recorded offset after travel', () => {
     const entry = getState().logDrink({ localTime: YESTERDAY_NOON });

@@ -1,14 +1,6 @@
+import { createDrinkTombstone } from '../domain/drinks';
 import { DEFAULT_SETTINGS } from '../domain/settings';
 import { runInChunks } from '../scheduling/runInChunks';
-
-// The server keeps tombstones, so these must not say what was drunk or when.
-const BLANK_DRINK_FIELDS = {
-  takenAt: '1970-01-01T00:00:00+00:00',
-  dayKey: '1970-01-01',
-  amountMl: 1,
-  source: 'custom',
-  createdAt: '1970-01-01T00:00:00.000Z',
-};
 
 function createTombstones(database, recordKeys) {
   return recordKeys.flatMap(({ table, id }) => {
@@ -16,8 +8,11 @@ function createTombstones(database, recordKeys) {
     if (!row) {
       return [];
     }
-    const blankFields = table === 'drinkEntries' ? BLANK_DRINK_FIELDS : {};
-    return [{ table, row: { ...row, ...blankFields, deleted: true } }];
+    const tombstone =
+      table === 'drinkEntries'
+        ? createDrinkTombstone(row.id)
+        : { ...row, deleted: true };
+    return [{ table, row: tombstone }];
   });
 }
 

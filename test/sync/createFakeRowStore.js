@@ -1,4 +1,5 @@
 import { TABLES } from '../../src/domain/records';
+import { findDayWindowError } from '../../src/domain/settings';
 
 const PAGE_SIZE = 1000;
 const FIRST_CURSOR_MS = Date.parse('2020-01-01T00:00:00.000Z');
@@ -19,7 +20,8 @@ const FIELD_CHECKS_BY_TABLE = {
     id: matchOneOf(['settings']),
     unit: matchOneOf(['ml', 'oz']),
     dayStart: matchPattern(TIME_PATTERN),
-    dayEnd: matchPattern(TIME_PATTERN),
+    dayEnd: (dayEnd, row) =>
+      TIME_PATTERN.test(dayEnd) && findDayWindowError(row) === null,
     servingMl: matchRange(50, 2000),
     remindersOn: isBoolean,
     dailyGoalMl: matchOneOf([2000]),
@@ -39,7 +41,8 @@ const FIELD_CHECKS_BY_TABLE = {
     takenAt: matchPattern(TAKEN_AT_PATTERN),
     amountMl: matchRange(1, 2000),
     source: matchOneOf(['button', 'custom', 'edit']),
-    dayKey: dayKey => isInstant(`${dayKey}T00:00:00.000Z`),
+    dayKey: (dayKey, row) =>
+      isInstant(`${dayKey}T00:00:00.000Z`) && row.takenAt.startsWith(dayKey),
     createdAt: isInstant,
     updatedAt: isInstant,
     deleted: isBoolean,

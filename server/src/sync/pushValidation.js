@@ -2,10 +2,27 @@ import { ApiError } from '../ApiError.js';
 import { getSchemaValidator } from '../openapi.js';
 
 const MAX_PUSH_ROW_COUNT = 500;
+const MIN_WINDOW_MS = 60 * 60 * 1000;
 
-const isValidSettings = getSchemaValidator('Settings');
-const isValidDrinkEntry = getSchemaValidator('DrinkEntry');
+const matchesSettingsSchema = getSchemaValidator('Settings');
+const matchesDrinkEntrySchema = getSchemaValidator('DrinkEntry');
 const matchesTimeLabelSchema = getSchemaValidator('TimeLabel');
+
+const parseTimeOfDay = time => Date.parse(`1970-01-01T${time}Z`);
+
+function isValidSettings(settings) {
+  return (
+    matchesSettingsSchema(settings) &&
+    parseTimeOfDay(settings.dayEnd) - parseTimeOfDay(settings.dayStart) >=
+      MIN_WINDOW_MS
+  );
+}
+
+function isValidDrinkEntry(entry) {
+  return (
+    matchesDrinkEntrySchema(entry) && entry.takenAt.startsWith(entry.dayKey)
+  );
+}
 
 function isValidTimeLabel(label) {
   return matchesTimeLabelSchema(label) && label.id === `label-${label.time}`;

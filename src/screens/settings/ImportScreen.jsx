@@ -10,12 +10,13 @@ import { InfoRow } from '../../components/InfoRow';
 import { InlineError } from '../../components/InlineError';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
-import { useActions } from '../../context/StoreContext';
+import { useActions, useAppState } from '../../context/StoreContext';
 import { useTask } from '../../hooks/useTask';
 import { ImportPreview } from './components/ImportPreview';
 
 function ImportIntroduction() {
   const { t } = useTranslation();
+  const isSignedOut = useAppState(state => state.account === null);
   return (
     <>
       <EmptyState
@@ -34,6 +35,13 @@ function ImportIntroduction() {
           title={t('settings.import.columns.title')}
           message={t('settings.import.columns.message')}
         />
+        {isSignedOut && (
+          <InfoRow
+            icon="backup"
+            title={t('settings.import.account.title')}
+            message={t('settings.import.account.message')}
+          />
+        )}
       </ListCard>
     </>
   );

@@ -4,6 +4,7 @@ import {
   advanceTime,
   changeAppState,
   fillField,
+  openTab,
   pressButton,
   renderApp,
   restartApp,
@@ -221,6 +222,23 @@ describe('midnight', () => {
 
     expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
     expect(screen.getByText('1 / 66')).toBeOnTheScreen();
+  });
+
+  test('leaves yesterday met in History', async () => {
+    await renderToday({ totalMl: 2000, now: '2027-01-21T23:59:58Z' });
+    await openTab('History');
+    await selectOption('Week');
+
+    await advanceTime(2000);
+
+    expect(
+      screen.getByRole('button', {
+        name: 'Thursday 21 January, 2000 ml, goal met',
+      }),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Friday 22 January, 0 ml' }),
+    ).toBeEnabled();
   });
 
   test('starts a new day when the app is resumed', async () => {
