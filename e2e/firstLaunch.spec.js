@@ -50,6 +50,19 @@ test.describe('at twice the font size on a 320 x 568 phone', () => {
     expect(undo.y + undo.height).toBeLessThan(drink.y);
   });
 
+  test('no amount on Today is clipped', async ({ page }) => {
+    for (const text of [
+      '1000',
+      'of 2000 ml · 50 %',
+      '1000 ml',
+      'Drink 250 ml',
+    ]) {
+      await expect(page.getByText(text, { exact: true })).toBeInViewport({
+        ratio: 1,
+      });
+    }
+  });
+
   test('the label editor shows Save', async ({ page }) => {
     await openTab(page, 'Labels');
 

@@ -12,7 +12,7 @@ const { api, database, environment, findMessages, receiveCode, startInstance } =
 
 async function startInstanceWithoutMail(t) {
   const proxy = await startTcpProxy(t, environment.SMTP_URL);
-  proxy.disconnect();
+  proxy.destroySockets();
   return startInstance(t, { environment: { SMTP_URL: proxy.url } });
 }
 

@@ -124,7 +124,7 @@ async function killServerDuringPushes(t) {
 
   const writing = runInParallel(WRITER_COUNT, pushUntilDisconnected);
   await waitUntil(() => batches.length >= 50);
-  await server.stop('SIGKILL');
+  await server.stopProcess('SIGKILL');
   await writing;
 
   const storedIds = new Set(getIds((await user.api.pullAll()).drinkEntries));

@@ -39,7 +39,7 @@ test('while the database is down, every call gets 503 and none 401', async t => 
   const user = await signIn();
   const { proxy, server } = await startServerBehindProxy(t);
   const client = server.api.withToken(user.accessToken);
-  proxy.disconnect();
+  proxy.destroySockets();
 
   const responses = [
     await client.getHealth(),
@@ -60,7 +60,7 @@ test('sync works again after the database comes back', async t => {
   const client = server.api.withToken(user.accessToken);
   const changes = createRowOfEachKind();
   await client.push(changes);
-  proxy.disconnect();
+  proxy.destroySockets();
   await client.getHealth();
 
   proxy.restore();
@@ -71,7 +71,7 @@ test('sync works again after the database comes back', async t => {
 
 test('a server started while the database is down becomes healthy later', async t => {
   const proxy = await startTcpProxy(t, database.url);
-  proxy.disconnect();
+  proxy.destroySockets();
   const server = await startServerProcess(t, {
     ...environment,
     DATABASE_URL: proxy.url,
@@ -84,7 +84,7 @@ test('a server started while the database is down becomes healthy later', async 
 
 for (const [description, interrupt] of [
   ['terminated by PostgreSQL', () => database.terminateServerConnections()],
-  ['lost on the network', proxy => proxy.disconnect()],
+  ['lost on the network', proxy => proxy.destroySockets()],
 ]) {
   test(`a connection ${description} within a transaction gives 503 and the server continues`, async t => {
     const { email, userId } = await signIn();

@@ -61,7 +61,7 @@ test('the dev server listens on loopback by default', async t => {
 
 test('without PostgreSQL, the dev server prints one line and exits with 0', async t => {
   const proxy = await startTcpProxy(t, DEV_DATABASE_URL);
-  proxy.disconnect();
+  proxy.destroySockets();
 
   const { exitCode, output } = startProcess(t, DEV_COMMAND, {
     DATABASE_URL: proxy.url,
@@ -100,7 +100,7 @@ test('the temporary server drops its database at SIGTERM', async t => {
     [applicationName],
   );
 
-  const exitCode = await server.stop('SIGTERM');
+  const exitCode = await server.stopProcess('SIGTERM');
 
   const { rowCount } = await queryCluster(
     DEV_DATABASE_URL,

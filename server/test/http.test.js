@@ -56,7 +56,7 @@ for (const signal of ['SIGTERM', 'SIGINT']) {
         .withToken(user.accessToken)
         .push(createRowOfEachKind());
       await database.waitForBlockedQueries(1);
-      server.stop(signal);
+      server.stopProcess(signal);
       await server.waitForOutput(/server stopping/);
       return { push: request };
     });

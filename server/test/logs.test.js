@@ -56,10 +56,12 @@ test('the log holds no code, token, password, address or request body', async ()
   const user = await createUserWithPassword();
   const entry = createDrinkEntry();
   await user.api.push({ drinkEntries: [entry] });
-  await user.api.send('GET', `/sync/pull?token=${user.accessToken}`);
+  await user.api.sendRequest('GET', `/sync/pull?token=${user.accessToken}`);
   await api.signInWithPassword(user.email, PASSWORD);
   await api.refresh(user.refreshToken);
-  await api.send('POST', '/auth/password', { rawBody: `{"a":${PASSWORD}` });
+  await api.sendRequest('POST', '/auth/password', {
+    rawBody: `{"a":${PASSWORD}`,
+  });
   await api.getHealth();
   await waitForLogEntry(({ req }) => req?.path === '/health');
 

@@ -61,7 +61,11 @@ const MALFORMED_PUSHES = {
 for (const [expected, requests] of Object.entries(MALFORMED_PUSHES)) {
   for (const [description, request] of Object.entries(requests)) {
     test(`a push with ${description} gets ${expected} and stores nothing`, async () => {
-      const { status, body } = await api.send('POST', '/sync/push', request);
+      const { status, body } = await api.sendRequest(
+        'POST',
+        '/sync/push',
+        request,
+      );
 
       assert.equal(`${status} ${body.code}`, expected);
       assert.deepEqual(await api.pullAll(), createChanges());
@@ -83,14 +87,14 @@ for (const query of [
   'since=2027-01-21T00:00:00.000Z&since=2027-01-22T00:00:00.000Z',
 ]) {
   test(`a pull with ${query} gets 400 invalid_cursor`, async () => {
-    const response = await api.send('GET', `/sync/pull?${query}`);
+    const response = await api.sendRequest('GET', `/sync/pull?${query}`);
 
     assertError(response, 400, 'invalid_cursor');
   });
 }
 
 test('a pull with an unknown parameter gets 400', async () => {
-  const response = await api.send('GET', '/sync/pull?userId=other');
+  const response = await api.sendRequest('GET', '/sync/pull?userId=other');
 
   assertError(response, 400, 'invalid_request');
 });
@@ -145,7 +149,7 @@ for (const path of [
   '/sync/push',
 ]) {
   test(`POST ${path} without a body gets 415`, async () => {
-    const response = await api.send('POST', path);
+    const response = await api.sendRequest('POST', path);
 
     assertError(response, 415, 'unsupported_media_type');
   });
@@ -153,7 +157,7 @@ for (const path of [
 
 for (const path of ['/', '/sync/other', '/%E0%A4%A']) {
   test(`the unknown path ${path} gets 404`, async () => {
-    const response = await api.send('GET', path);
+    const response = await api.sendRequest('GET', path);
 
     assertError(response, 404, 'not_found');
   });
@@ -162,14 +166,14 @@ for (const path of ['/', '/sync/other', '/%E0%A4%A']) {
 // A variant that reached a handler without validation would get 500.
 for (const path of ['/SYNC/Push', '/sync/push/', '/sync//push']) {
   test(`a malformed push to ${path} gets a 4xx`, async () => {
-    const { status } = await api.send('POST', path, { body: {} });
+    const { status } = await api.sendRequest('POST', path, { body: {} });
 
     assert.ok([400, 404].includes(status), `The status is ${status}`);
   });
 }
 
 test('an unsupported method gets 405 with the allowed ones', async () => {
-  const response = await api.send('GET', '/sync/push');
+  const response = await api.sendRequest('GET', '/sync/push');
 
   assertError(response, 405, 'method_not_allowed');
   assert.match(response.headers.get('Allow'), /^post$/i);
@@ -178,7 +182,7 @@ test('an unsupported method gets 405 with the allowed ones', async () => {
 test('sign-out accepts the form content type that axios gives an empty POST', async () => {
   const user = await signIn();
 
-  const response = await user.api.send('POST', '/auth/sign-out', {
+  const response = await user.api.sendRequest('POST', '/auth/sign-out', {
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
   });
 

@@ -49,15 +49,19 @@ test('starting with invalid values exits and names each variable, without its va
 test('SIGTERM to npm start shuts the server down', async t => {
   const { url, drop } = await createTemporaryDatabase();
   t.after(drop);
-  const { output, stop, waitForOutput } = startProcess(t, ['npm', 'start'], {
-    ...LOCAL_ENVIRONMENT,
-    DATABASE_URL: url,
-    SMTP_URL: 'smtp://127.0.0.1',
-    LOG_LEVEL: 'info',
-  });
+  const { output, stopProcess, waitForOutput } = startProcess(
+    t,
+    ['npm', 'start'],
+    {
+      ...LOCAL_ENVIRONMENT,
+      DATABASE_URL: url,
+      SMTP_URL: 'smtp://127.0.0.1',
+      LOG_LEVEL: 'info',
+    },
+  );
   await waitForOutput(/server listening/);
 
-  await stop('SIGTERM');
+  await stopProcess('SIGTERM');
 
   assert.match(output.stdout, /server stopped/);
 });
@@ -67,12 +71,12 @@ test('npm run migrate creates the schema, and a second run keeps its rows', asyn
   await createDatabaseIfMissing(url);
   t.after(drop);
   const query = sql => withClient(url, client => client.query(sql));
-  const migrate = () =>
+  const runMigrations = () =>
     startProcess(t, MIGRATE_COMMAND, { DATABASE_URL: url }).exitCode;
-  await migrate();
+  await runMigrations();
   await query(`INSERT INTO accounts (email) VALUES ('a@example.com')`);
 
-  const exitCode = await migrate();
+  const exitCode = await runMigrations();
 
   assert.equal(exitCode, 0);
   assert.equal((await query('SELECT FROM accounts')).rowCount, 1);

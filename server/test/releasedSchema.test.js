@@ -17,22 +17,19 @@ const readFixture = name =>
 test('a database of the first release migrates and serves all its rows', async testContext => {
   const database = allocateTemporaryDatabase();
   await createDatabaseIfMissing(database.url);
-  const inbox = await startInbox();
-  let server;
-  testContext.after(async () => {
-    await server?.close();
-    await inbox.close();
-    await database.drop();
-  });
+  testContext.after(database.drop);
   await withClient(database.url, client =>
     client.query(readFixture('schema-1.sql')),
   );
 
   await migrateDatabase(database.url);
 
-  server = await startLocalServer({
+  const inbox = await startInbox();
+  testContext.after(inbox.close);
+  const server = await startLocalServer({
     environment: { DATABASE_URL: database.url, SMTP_URL: inbox.smtpUrl },
   });
+  testContext.after(server.close);
   const api = createApiClient(server.url);
   const { body } = await api.signInWithPassword(
     'fixture@example.com',

@@ -13,7 +13,7 @@ for (const [path, operations] of Object.entries(openApiDocument.paths)) {
     const inheritsAccessToken = security === undefined;
     if (inheritsAccessToken) {
       test(`${method.toUpperCase()} ${path} without a token gets 401`, async () => {
-        const response = await api.send(method.toUpperCase(), path);
+        const response = await api.sendRequest(method.toUpperCase(), path);
 
         assertError(response, 401, 'invalid_access_token');
       });

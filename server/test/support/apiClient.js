@@ -49,7 +49,7 @@ export function countStatuses(responses) {
 
 /** An HTTP client that checks every response against openapi.yaml. */
 export function createApiClient(baseUrl, defaultHeaders = {}) {
-  async function send(method, path, { body, rawBody, headers } = {}) {
+  async function sendRequest(method, path, { body, rawBody, headers } = {}) {
     const url = new URL(path, baseUrl);
     const payload = rawBody ?? JSON.stringify(body);
     const httpResponse = await fetch(url, {
@@ -71,9 +71,9 @@ export function createApiClient(baseUrl, defaultHeaders = {}) {
     return response;
   }
 
-  const post = (path, body) => send('POST', path, { body });
+  const post = (path, body) => sendRequest('POST', path, { body });
   const pull = since =>
-    send('GET', since ? `/sync/pull?since=${since}` : '/sync/pull');
+    sendRequest('GET', since ? `/sync/pull?since=${since}` : '/sync/pull');
 
   /** Follows `cursor` to the last page and concatenates the rows. */
   async function pullAll(since) {
@@ -94,7 +94,7 @@ export function createApiClient(baseUrl, defaultHeaders = {}) {
     createApiClient(baseUrl, { ...defaultHeaders, ...headers });
 
   return {
-    send,
+    sendRequest,
     pull,
     pullAll,
     withHeaders,
@@ -106,9 +106,9 @@ export function createApiClient(baseUrl, defaultHeaders = {}) {
     refresh: refreshToken => post('/auth/refresh', { refreshToken }),
     signOut: () => post('/auth/sign-out'),
     setPassword: (code, password) =>
-      send('PUT', '/account/password', { body: { code, password } }),
-    deleteAccount: () => send('DELETE', '/account'),
+      sendRequest('PUT', '/account/password', { body: { code, password } }),
+    deleteAccount: () => sendRequest('DELETE', '/account'),
     push: changes => post('/sync/push', createChanges(changes)),
-    getHealth: () => send('GET', '/health'),
+    getHealth: () => sendRequest('GET', '/health'),
   };
 }

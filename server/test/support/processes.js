@@ -20,11 +20,11 @@ export function startProcess(testContext, [command, ...args], environment) {
   child.stderr.on('data', chunk => (output.stderr += chunk));
   const exitCode = once(child, 'close').then(([code]) => code);
 
-  function stop(signal = 'SIGTERM') {
+  function stopProcess(signal = 'SIGTERM') {
     child.kill(signal);
     return exitCode;
   }
-  testContext.after(() => stop());
+  testContext.after(() => stopProcess());
 
   function waitForOutput(pattern) {
     return waitUntil(() => {
@@ -36,7 +36,7 @@ export function startProcess(testContext, [command, ...args], environment) {
     });
   }
 
-  return { output, exitCode, stop, waitForOutput };
+  return { output, exitCode, stopProcess, waitForOutput };
 }
 
 /** Runs the production entry point on loopback. */

@@ -10,7 +10,7 @@ export async function startTcpProxy(testContext, targetUrl) {
   const sockets = new Set();
   let state = 'forwarding';
 
-  function forward(source, destination) {
+  function forwardData(source, destination) {
     sockets.add(source);
     source.on(
       'data',
@@ -26,18 +26,18 @@ export async function startTcpProxy(testContext, targetUrl) {
       return;
     }
     const upstream = connect(target.port || 5432, target.hostname);
-    forward(downstream, upstream);
-    forward(upstream, downstream);
+    forwardData(downstream, upstream);
+    forwardData(upstream, downstream);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  function disconnect() {
+  function destroySockets() {
     state = 'disconnected';
     sockets.forEach(socket => socket.destroy());
     sockets.clear();
   }
   testContext.after(() => {
-    disconnect();
+    destroySockets();
     server.close();
   });
 
@@ -46,7 +46,7 @@ export async function startTcpProxy(testContext, targetUrl) {
   return {
     url: url.href,
     /** Closes every connection and resets new ones. */
-    disconnect,
+    destroySockets,
     /** Keeps connections open and discards their data. */
     dropTraffic: () => (state = 'dropping'),
     restore: () => (state = 'forwarding'),

@@ -3,8 +3,7 @@ import { readWallClock } from '../mockPhone/wallClock';
 import { TWELVE_TIMES } from '../reminderFixtures';
 
 /** Plays one user's random sessions, and records what that user has done. */
-export function createUser(phone, getRandom) {
-  const pickOne = values => values[Math.floor(getRandom() * values.length)];
+export function createUser(phone, random) {
   const totalMlByDayKey = {};
   const labelRemovals = [];
 
@@ -16,7 +15,7 @@ export function createUser(phone, getRandom) {
   }
 
   function logDrink(state) {
-    const amountMl = pickOne([150, 250, 250, 500, 1000]);
+    const amountMl = random.pickItem([150, 250, 250, 500, 1000]);
     addToTotal(amountMl);
     return state.logDrink({ amountMl });
   }
@@ -31,10 +30,18 @@ export function createUser(phone, getRandom) {
   function editLabels(state) {
     // The first and the last label stay, so that Android always has a delivery
     // from which to repair the others.
-    const label = pickOne(state.labels.slice(1, -1));
-    const time = pickOne(TWELVE_TIMES.slice(1, -1)).replace(':30', ':00');
-    const quoteStyle = pickOne(QUOTE_STYLES);
-    const edit = pickOne(['toggle', 'restyle', 'move', 'add', 'delete']);
+    const label = random.pickItem(state.labels.slice(1, -1));
+    const time = random
+      .pickItem(TWELVE_TIMES.slice(1, -1))
+      .replace(':30', ':00');
+    const quoteStyle = random.pickItem(QUOTE_STYLES);
+    const edit = random.pickItem([
+      'toggle',
+      'restyle',
+      'move',
+      'add',
+      'delete',
+    ]);
     const draft = {
       restyle: { ...label, editedId: label.id, quoteStyle },
       move: { editedId: label.id, time, reminderOn: true, quoteStyle },
@@ -60,9 +67,16 @@ export function createUser(phone, getRandom) {
 
   async function runAppSession() {
     await phone.openApp();
-    const lookOnly = () => {};
+    const skipAction = () => {};
     await phone.runAction(
-      pickOne([logDrink, logDrink, logDrink, logAndUndo, editLabels, lookOnly]),
+      random.pickItem([
+        logDrink,
+        logDrink,
+        logDrink,
+        logAndUndo,
+        editLabels,
+        skipAction,
+      ]),
     );
     await phone.leaveApp();
   }
@@ -74,13 +88,13 @@ export function createUser(phone, getRandom) {
 
     async runSession() {
       const notificationId = Array.from(phone.system.displayed.keys()).at(-1);
-      if (notificationId && getRandom() < 0.25) {
+      if (notificationId && random.isChosen(0.25)) {
         await phone.pressDrinkAction(notificationId);
         addToTotal(250);
       } else {
         await runAppSession();
       }
-      if (getRandom() < 0.5) {
+      if (random.isChosen(0.5)) {
         phone.system.displayed.clear();
       }
     },

@@ -1,3 +1,4 @@
+import { createRandom } from '../../createRandom';
 import {
   createMockPhone,
   openAppWithLabels,
@@ -31,26 +32,17 @@ const ABSENT_DAY_INDEXES = [
  * @property {number} earlierLabelCount The enabled labels between that and this.
  */
 
-/** The Park-Miller generator. Returns numbers from 0 up to 1. */
-function createRandom(seed) {
-  let state = seed;
-  return function getRandom() {
-    state = (state * 48271) % 2147483647;
-    return state / 2147483647;
-  };
-}
-
 /** Runs 66 days, minute by minute, on the mock phone. */
 export async function simulateDays({ seed, startDate, canScheduleExactly }) {
-  const getRandom = createRandom(seed);
+  const random = createRandom(seed);
   const start = Date.parse(`${startDate}T00:00:30Z`);
   const phone = createMockPhone({ now: start, timeZone: HOME_ZONE });
   const { clock, system } = phone;
   system.canScheduleExactly = canScheduleExactly;
-  system.getInexactDelayMs = () => Math.floor(getRandom() * 60) * MINUTE_MS;
+  system.getInexactDelayMs = () => random.getInteger(0, 59) * MINUTE_MS;
   await openAppWithLabels(phone, TWELVE_TIMES);
 
-  const user = createUser(phone, getRandom);
+  const user = createUser(phone, random);
   const occurrences = [];
   const flightDayKeys = [];
   let redundantWriteCount = 0;
@@ -80,7 +72,7 @@ export async function simulateDays({ seed, startDate, canScheduleExactly }) {
     redundantWriteCount += system.writes.length - writeCount;
     lastSessionAt = clock.getNow();
     labels = phone.getState().labels;
-    if (getRandom() < 0.4) {
+    if (random.isChosen(0.4)) {
       phone.endProcess();
     }
   }
@@ -103,7 +95,7 @@ export async function simulateDays({ seed, startDate, canScheduleExactly }) {
       flightDayKeys.push(wallClock.dayKey);
       await user.runAppSession();
       await finishSession();
-    } else if (isPresent && getRandom() < SESSIONS_PER_MINUTE) {
+    } else if (isPresent && random.isChosen(SESSIONS_PER_MINUTE)) {
       await user.runSession();
       await finishSession();
     }

@@ -16,8 +16,8 @@ const LABEL_TIMES = ['10:00', '12:00', '14:00'];
 
 /**
  * @typedef {object} ActionContext
- * @property {object} world
- * @property {ReturnType<typeof import('./createRandom').createRandom>} random
+ * @property {object} simulation
+ * @property {ReturnType<typeof import('../../createRandom').createRandom>} random
  * @property {object} device
  * @property {object} runtime
  * @property {object} state The store's state when the action starts.
@@ -52,10 +52,10 @@ async function deleteDrink(context) {
 }
 
 /** Leaves a response in flight, which arrives during the next action or after it. */
-async function startSlowSync({ world, device, random, state }) {
+async function startSlowSync({ simulation, device, random, state }) {
   device.delayedPath = random.pickItem(SYNC_PATHS);
   if (device.delayedPath === '/auth/refresh') {
-    world.server.expireAccessTokens();
+    simulation.server.expireAccessTokens();
   }
   state.logDrink();
   state.syncNow();
@@ -128,15 +128,17 @@ const ACTIONS = {
 
   exportDrinks: [
     3,
-    createModalAction(async ({ world, runtime, state }) => {
+    createModalAction(async ({ simulation, runtime, state }) => {
       await state.exportCsv();
-      world.files.push(...runtime.services.fileService.sharedFiles.splice(0));
+      simulation.files.push(
+        ...runtime.services.fileService.sharedFiles.splice(0),
+      );
     }),
   ],
   importDrinks: [
     4,
-    createModalAction(async ({ world, random, runtime, state }) => {
-      const file = random.pickItem(world.files);
+    createModalAction(async ({ simulation, random, runtime, state }) => {
+      const file = random.pickItem(simulation.files);
       if (!file) {
         return;
       }
@@ -153,11 +155,11 @@ const ACTIONS = {
   ],
   deleteAllData: [
     2,
-    createModalAction(async ({ world, device, runtime, state }) => {
+    createModalAction(async ({ simulation, device, runtime, state }) => {
       await state.deleteAllData();
       if (!state.account) {
-        device.ledger.recordLocalErase();
-        world.checkCondition(
+        device.oracle.recordLocalErase();
+        simulation.checkCondition(
           runtime.database.getPendingCount() === 0,
           'A signed-out deletion left rows to upload',
         );
@@ -212,11 +214,14 @@ const ACTIONS = {
       device.process.remainingWriteCount = random.getInteger(0, 30);
     },
   ],
-  expireAccessTokens: [3, ({ world }) => world.server.expireAccessTokens()],
+  expireAccessTokens: [
+    3,
+    ({ simulation }) => simulation.server.expireAccessTokens(),
+  ],
   revokeSessions: [
     1,
-    ({ world, random }) =>
-      random.isChosen(0.3) && world.server.revokeSessions(),
+    ({ simulation, random }) =>
+      random.isChosen(0.3) && simulation.server.revokeSessions(),
   ],
 };
 

@@ -22,7 +22,7 @@ function describeReversal(currentRow, newerRow) {
  * and never compares timestamps: of two concurrent writes either may win, but
  * no write may lose to a version that its author had seen.
  */
-export function createLedger() {
+export function createOracle() {
   const versionsByKey = new Map();
   const violations = [];
   /** Versions that an account must hold or have superseded. */
@@ -34,7 +34,7 @@ export function createLedger() {
     violations.push(`${message}: ${getVersionKey(row)} in ${email}`);
   }
 
-  function createDeviceLedger() {
+  function createDeviceOracle() {
     let ownerEmail = null;
     let seenVersions = new Set();
     let ownVersions = [];
@@ -93,7 +93,7 @@ export function createLedger() {
 
   return {
     violations,
-    createDeviceLedger,
+    createDeviceOracle,
 
     recordPush(email, rows) {
       for (const row of rows) {

@@ -14,13 +14,13 @@ export class InjectedError extends Error {}
  * A phone whose storage, keychain and clock outlast the app's process. A
  * crashed process can neither write nor send.
  */
-export function createSimulatedDevice(world) {
-  const { random, server, interceptRequest, createId } = world;
+export function createSimulatedDevice(simulation) {
+  const { random, server, interceptRequest, createId } = simulation;
   const storage = createMemoryKeyValueStore();
   const keychain = createMemoryTokenStore();
   const pagesByCursor = new Map();
   const device = {
-    ledger: world.ledger.createDeviceLedger(),
+    oracle: simulation.oracle.createDeviceOracle(),
     networkMonitor: createSettableNetworkMonitor(),
     clockSkewMs: 0,
     isKeychainLocked: false,
@@ -87,7 +87,7 @@ export function createSimulatedDevice(world) {
     });
   }
 
-  /** Tells the ledger which drinks the user wrote and which were downloaded. */
+  /** Tells the oracle which drinks the user wrote and which were downloaded. */
   function observeDatabase({ runtime: { database } }) {
     const { saveRows, commitWrites } = database;
     database.saveRows = (tableRows, preferences) => {
@@ -95,13 +95,13 @@ export function createSimulatedDevice(world) {
       tableRows
         .filter(({ table }) => table === 'drinkEntries')
         .map(({ table, row }) => database.readRecord(table, row.id).row)
-        .forEach(device.ledger.recordWrite);
+        .forEach(device.oracle.recordWrite);
     };
     database.commitWrites = transaction => {
       commitWrites(transaction);
       const page = pagesByCursor.get(transaction.syncState?.lastPulledAt);
       if (page) {
-        device.ledger.recordPull(page.drinkEntries);
+        device.oracle.recordPull(page.drinkEntries);
       }
     };
   }
@@ -110,8 +110,8 @@ export function createSimulatedDevice(world) {
     runtime.store.subscribe(({ account }, previousState) => {
       if (account && !previousState.account) {
         const isMergeAllowed =
-          device.signInChoice === 'merge' || !device.ledger.getOwnerEmail();
-        device.ledger.recordSignIn(
+          device.signInChoice === 'merge' || !device.oracle.getOwnerEmail();
+        device.oracle.recordSignIn(
           account.email,
           isMergeAllowed ? listDrinks(runtime) : [],
         );
@@ -139,7 +139,7 @@ export function createSimulatedDevice(world) {
         getNow: () => Date.now() + device.clockSkewMs,
         getTimeZone: () => 'UTC',
       },
-      crashReporter: { reportError: world.handleError },
+      crashReporter: { reportError: simulation.handleError },
     });
     connectNetwork(process);
     observeDatabase(process);

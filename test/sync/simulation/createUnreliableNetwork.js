@@ -8,7 +8,7 @@ const TIMEOUT_MS = 10_000;
  * Returns a fake API interceptor that loses and delays requests and responses.
  * A request can reach the server long after its caller has timed out.
  */
-export function createUnreliableNetwork({ random, server, ledger, faults }) {
+export function createUnreliableNetwork({ random, server, oracle, faults }) {
   function getLatency() {
     return faults.isEnabled && random.isChosen(0.2)
       ? random.getInteger(1000, 14_000)
@@ -27,7 +27,7 @@ export function createUnreliableNetwork({ random, server, ledger, faults }) {
     }
     const response = deliverRequest();
     if (request.path === '/sync/push' && response.status === 200) {
-      ledger.recordPush(
+      oracle.recordPush(
         server.findSessionEmail(request.accessToken),
         request.body.drinkEntries,
       );

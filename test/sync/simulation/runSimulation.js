@@ -5,8 +5,8 @@ import { createFakeServer } from '../../createFakeApi';
 import { TEST_NOW } from '../../createTestServices';
 import { listDrinks } from '../syncHelpers';
 import { EMAILS, PASSWORD, WEIGHTED_ACTIONS, signInAs } from './actions';
-import { createLedger } from './createLedger';
-import { createRandom } from './createRandom';
+import { createOracle } from './createOracle';
+import { createRandom } from '../../createRandom';
 import { InjectedError, createSimulatedDevice } from './createSimulatedDevice';
 import { createUnreliableNetwork } from './createUnreliableNetwork';
 import { advanceTime } from './virtualTime';
@@ -18,9 +18,9 @@ const PAGE_SIZE = 5;
 // Longer than the longest backoff.
 const RECOVERY_MS = 15 * 60_000;
 
-function createWorld(seed) {
+function createSimulation(seed) {
   const random = createRandom(seed);
-  const ledger = createLedger();
+  const oracle = createOracle();
   const faults = { isEnabled: true };
   const server = createFakeServer({
     clock: { getNow: () => Date.now() },
@@ -31,14 +31,14 @@ function createWorld(seed) {
 
   return {
     random,
-    ledger,
+    oracle,
     faults,
     server,
     files: [],
     interceptRequest: createUnreliableNetwork({
       random,
       server,
-      ledger,
+      oracle,
       faults,
     }),
     createId() {
@@ -47,45 +47,45 @@ function createWorld(seed) {
     },
     handleError(error) {
       if (!(error instanceof InjectedError || error instanceof ApiError)) {
-        ledger.violations.push(`Unexpected error: ${error.stack}`);
+        oracle.violations.push(`Unexpected error: ${error.stack}`);
       }
     },
     checkCondition(isMet, message) {
       if (!isMet) {
-        ledger.violations.push(message);
+        oracle.violations.push(message);
       }
     },
   };
 }
 
 /** Does not wait for the action, so that later steps overlap it. */
-function startAction(world, device, runAction) {
+function startAction(simulation, device, runAction) {
   const { runtime } = device.process;
   const context = {
-    world,
-    random: world.random,
+    simulation,
+    random: simulation.random,
     device,
     runtime,
     state: runtime.getState(),
   };
-  Promise.resolve(context).then(runAction).catch(world.handleError);
+  Promise.resolve(context).then(runAction).catch(simulation.handleError);
 }
 
-async function runStep(world, devices) {
-  const { random } = world;
+async function runStep(simulation, devices) {
+  const { random } = simulation;
   const device = random.pickItem(devices);
   if (device.process.hasCrashed) {
     device.launchApp();
   }
-  startAction(world, device, random.pickItem(WEIGHTED_ACTIONS).runAction);
+  startAction(simulation, device, random.pickItem(WEIGHTED_ACTIONS).runAction);
   await advanceTime(
     random.getInteger(0, random.pickItem([100, 400, 2000, 8000, 40_000])),
   );
 }
 
 /** Ends all faults. From here on, only the sync engine starts syncs. */
-async function recoverDevices(world, devices) {
-  world.faults.isEnabled = false;
+async function recoverDevices(simulation, devices) {
+  simulation.faults.isEnabled = false;
   for (const device of devices) {
     device.isKeychainLocked = false;
     device.process.remainingWriteCount = Infinity;
@@ -107,11 +107,11 @@ async function reopenApps(devices) {
   await advanceTime(RECOVERY_MS);
 }
 
-async function signInRemainingDevices(world, devices) {
+async function signInRemainingDevices(simulation, devices) {
   for (const device of devices) {
     if (!device.process.runtime.getState().account) {
-      const email = device.ledger.getOwnerEmail() ?? EMAILS[0];
-      startAction(world, device, context => signInAs(context, email));
+      const email = device.oracle.getOwnerEmail() ?? EMAILS[0];
+      startAction(simulation, device, context => signInAs(context, email));
     }
   }
   await advanceTime(RECOVERY_MS);
@@ -174,35 +174,35 @@ function checkConvergence({ server, checkCondition }, device) {
  */
 export async function runSimulation(seed) {
   jest.setSystemTime(Date.parse(TEST_NOW));
-  const world = createWorld(seed);
+  const simulation = createSimulation(seed);
   const devices = Array.from({ length: DEVICE_COUNT }, () =>
-    createSimulatedDevice(world),
+    createSimulatedDevice(simulation),
   );
 
   for (let step = 0; step < STEP_COUNT; step += 1) {
-    await runStep(world, devices);
+    await runStep(simulation, devices);
   }
-  await recoverDevices(world, devices);
+  await recoverDevices(simulation, devices);
   for (const device of devices) {
     const { account, pendingCount } = device.process.runtime.getState();
-    world.checkCondition(
+    simulation.checkCondition(
       !account || pendingCount === 0,
       'The engine left rows unsent',
     );
   }
   // The first reopening lets a device notice that its session was revoked.
   await reopenApps(devices);
-  await signInRemainingDevices(world, devices);
+  await signInRemainingDevices(simulation, devices);
   await reopenApps(devices);
 
   for (const device of devices) {
-    checkConvergence(world, device);
-    device.ledger.requireOwnVersions();
+    checkConvergence(simulation, device);
+    device.oracle.requireOwnVersions();
     device.process.runtime.stopRuntime();
   }
-  world.ledger.checkRequirements(email =>
-    world.server.listRows(email, 'drinkEntries'),
+  simulation.oracle.checkRequirements(email =>
+    simulation.server.listRows(email, 'drinkEntries'),
   );
   jest.clearAllTimers();
-  return world.ledger.violations;
+  return simulation.oracle.violations;
 }
