@@ -2,6 +2,9 @@ import { getButton, openTab, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 
+// Not 1, which a fractional position misses by a rounding error.
+const FULLY_VISIBLE = { ratio: 0.999 };
+
 test('a drink logged after the first launch is still there after a reload', async ({
   page,
 }) => {
@@ -29,7 +32,7 @@ test('a drink logged after the first launch is still there after a reload', asyn
 test('Today fits a 390 x 844 phone without scrolling', async ({ page }) => {
   await openApp(page, { scenario: '12-labels', insets: 'phone' });
 
-  await expect(page.getByText('250 ml to go')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('250 ml to go')).toBeInViewport(FULLY_VISIBLE);
   const card = await page.getByText('250 ml to go').boundingBox();
   const button = await getButton(page, 'Drink 250 ml').boundingBox();
   expect(card.y + card.height).toBeLessThan(button.y);
@@ -44,7 +47,7 @@ test.describe('at twice the font size on a 320 x 568 phone', () => {
   test('Undo is on screen and clear of Drink', async ({ page }) => {
     await pressButton(page, 'Drink 250 ml');
 
-    await expect(getButton(page, 'Undo')).toBeInViewport({ ratio: 1 });
+    await expect(getButton(page, 'Undo')).toBeInViewport(FULLY_VISIBLE);
     const undo = await getButton(page, 'Undo').boundingBox();
     const drink = await getButton(page, 'Drink 250 ml').boundingBox();
     expect(undo.y + undo.height).toBeLessThan(drink.y);
@@ -57,9 +60,9 @@ test.describe('at twice the font size on a 320 x 568 phone', () => {
       '1000 ml',
       'Drink 250 ml',
     ]) {
-      await expect(page.getByText(text, { exact: true })).toBeInViewport({
-        ratio: 1,
-      });
+      await expect(page.getByText(text, { exact: true })).toBeInViewport(
+        FULLY_VISIBLE,
+      );
     }
   });
 
@@ -68,6 +71,6 @@ test.describe('at twice the font size on a 320 x 568 phone', () => {
 
     await pressButton(page, 'Add label');
 
-    await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+    await expect(getButton(page, 'Save')).toBeInViewport(FULLY_VISIBLE);
   });
 });
