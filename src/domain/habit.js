@@ -66,15 +66,17 @@ function countStreakEndingOn(dayNumber, months) {
   return streak;
 }
 
-/**
- * @param {MonthSummary[]} months Oldest first; months without drinks are absent.
- * @returns {HabitProgress}
- */
-export function calculateHabitProgress(months, todayKey) {
-  let habitDayCount = 0;
-  let longestStreak = 0;
-  let openStreak = 0;
-  let nextDayNumber = null;
+const EMPTY_TALLY = {
+  habitDayCount: 0,
+  longestStreak: 0,
+  openStreak: 0,
+  nextDayNumber: null,
+};
+
+/** Adds `months` to the running counts of the months before them. */
+export function tallyMonths(months, earlierTally = EMPTY_TALLY) {
+  let { habitDayCount, longestStreak, openStreak, nextDayNumber } =
+    earlierTally;
   // No iterator and no function call: without a JIT they dominate this loop.
   for (let index = 0; index < months.length; index += 1) {
     const month = months[index];
@@ -94,7 +96,19 @@ export function calculateHabitProgress(months, todayKey) {
       month.metDayCount === dayCount ? joinedStreak : month.trailingStreak;
     nextDayNumber = month.firstDayNumber + dayCount;
   }
+  return { habitDayCount, longestStreak, openStreak, nextDayNumber };
+}
 
+/**
+ * @param {MonthSummary[]} months Oldest first; months without drinks are absent.
+ * @param {object} earlierTally `tallyMonths` of all but the last month.
+ * @returns {HabitProgress}
+ */
+export function calculateHabitProgress(months, todayKey, earlierTally) {
+  const { habitDayCount, longestStreak } = tallyMonths(
+    months.slice(-1),
+    earlierTally,
+  );
   const todayNumber = getDayNumber(todayKey);
   const currentStreak =
     countStreakEndingOn(todayNumber, months) ||

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { recomputeProgress } from '../../test/recomputeProgress';
 import { addDays, getMonthKey, listMonthDays } from './dates';
-import { calculateHabitProgress, summarizeMonth } from './habit';
+import { calculateHabitProgress, summarizeMonth, tallyMonths } from './habit';
 
 const FIRST_DAY_KEY = '2027-11-20';
 
@@ -42,9 +42,12 @@ test('progress from month summaries equals a day-by-day count', () => {
         );
         const todayKey = addDays(FIRST_DAY_KEY, dayIndex % (totals.length + 3));
 
+        const months = summarizeMonths(totalsByDayKey);
+
         const progress = calculateHabitProgress(
-          summarizeMonths(totalsByDayKey),
+          months,
           todayKey,
+          tallyMonths(months.slice(0, -1)),
         );
 
         expect(progress).toEqual(recomputeProgress(totalsByDayKey, todayKey));

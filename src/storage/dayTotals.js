@@ -4,7 +4,11 @@ import {
   getMonthKey,
   getMonthLength,
 } from '../domain/dates';
-import { calculateHabitProgress, summarizeMonth } from '../domain/habit';
+import {
+  calculateHabitProgress,
+  summarizeMonth,
+  tallyMonths,
+} from '../domain/habit';
 import { isGoalMet } from '../domain/volumes';
 import { UnreadableValueError } from './journaledStore';
 
@@ -21,6 +25,8 @@ export function createDayTotals(store) {
   let loadedMonths = NO_MONTHS;
   let isMonthListStale = true;
   let cachedProgress = null;
+  // Of all but the last month, which a tap on Drink leaves as they are.
+  let earlierTally = null;
   const staleMonthKeys = new Set();
 
   const readMonthKeys = () =>
@@ -48,6 +54,7 @@ export function createDayTotals(store) {
       indexByKey: new Map(keys.map((key, index) => [key, index])),
     };
     isMonthListStale = false;
+    earlierTally = null;
   }
 
   function loadMonths() {
@@ -111,6 +118,9 @@ export function createDayTotals(store) {
       }
       if (isGoalMet(totalMl) !== isGoalMet(previousMl)) {
         cachedProgress = null;
+        if (monthKey !== loadedMonths.keys.at(-1)) {
+          earlierTally = null;
+        }
       }
     },
 
@@ -124,7 +134,12 @@ export function createDayTotals(store) {
     getHabitProgress(todayKey) {
       if (cachedProgress?.todayKey !== todayKey) {
         const { summaries } = loadMonths();
-        const progress = calculateHabitProgress(summaries, todayKey);
+        earlierTally ??= tallyMonths(summaries.slice(0, -1));
+        const progress = calculateHabitProgress(
+          summaries,
+          todayKey,
+          earlierTally,
+        );
         cachedProgress = { todayKey, progress };
       }
       return cachedProgress.progress;
